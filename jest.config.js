@@ -1,0 +1,49 @@
+// Expo's own fetch needs its native module. This selects the global one, which under Jest is Node's.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
+
+const UNTRANSPILED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "@react-navigation",
+  "standard-navigation",
+  "expo",
+  "@expo",
+  "@rcaferati",
+  "@shopify/flash-list",
+];
+
+function createProject(platform, overrides) {
+  return {
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/src", "<rootDir>/test"],
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/test/support/setUpJest.ts"],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")}))`,
+      "/node_modules/@react-native/babel-preset/",
+    ],
+    ...overrides,
+  };
+}
+
+function createUnitProject(platform) {
+  return createProject(platform, {
+    displayName: platform,
+    testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
+    testPathIgnorePatterns: ["<rootDir>/test/acceptance/", "<rootDir>/test/browser/"],
+  });
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createUnitProject("android"),
+    createUnitProject("ios"),
+    createProject("android", {
+      displayName: "acceptance",
+      testMatch: ["<rootDir>/test/acceptance/**/*.test.{ts,tsx}"],
+      globalSetup: "<rootDir>/test/support/globalSetup.ts",
+      globalTeardown: "<rootDir>/test/support/globalTeardown.ts",
+    }),
+  ],
+};

@@ -1,0 +1,45 @@
+import { formatNumber } from "../format/numbers";
+
+const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
+// The true minus that the app displays, and the dashes that smart punctuation makes of a hyphen.
+const LEADING_MINUS_PATTERN = /^[-\u2212\u2013\u2014]\s*/;
+
+export interface NumberConstraints {
+  readonly min?: number;
+  readonly max?: number;
+  readonly isInteger?: boolean;
+}
+
+/** Parses a typed number with a decimal point or comma. Returns null for anything else. */
+export function parseNumberInput(text: string): number | null {
+  const normalizedText = text.trim().replace(LEADING_MINUS_PATTERN, "-").replace(",", ".");
+  if (!DECIMAL_PATTERN.test(normalizedText)) return null;
+  const value = Number(normalizedText);
+  return Number.isFinite(value) ? value : null;
+}
+
+/** Parses text that `validateNumber` has accepted. */
+export function parseValidNumber(text: string): number {
+  const value = parseNumberInput(text);
+  if (value === null) throw new Error("text must pass validateNumber before parseValidNumber");
+  return value;
+}
+
+/** Returns the initial text of a number field. */
+export function formatNumberInput(value: number | null | undefined): string {
+  return value === null || value === undefined ? "" : String(value);
+}
+
+/** Returns the message to show under the field, or undefined if `text` is valid. */
+export function validateNumber(
+  text: string,
+  { min = -Infinity, max = Infinity, isInteger = false }: NumberConstraints = {},
+): string | undefined {
+  const value = parseNumberInput(text);
+  if (isInteger && !Number.isInteger(value)) return "Enter a whole number.";
+  if (value === null) return "Enter a number.";
+  if (value >= min && value <= max) return undefined;
+  if (max === Infinity) return `Enter ${formatNumber(min)} or more.`;
+  if (min === -Infinity) return `Enter ${formatNumber(max)} or less.`;
+  return `Enter a number from ${formatNumber(min)} to ${formatNumber(max)}.`;
+}

@@ -1,0 +1,6 @@
+/** Where a non-fatal error was caught. It is a closed set, so that it cannot carry user content. */
+export type ErrorSource = "render" | "query" | "mutation" | "form" | "storage" | "push";
+
+export interface CrashReporter {
+  recordError(error: unknown, source: ErrorSource): void;
+}

@@ -1,0 +1,7 @@
+export const storageKeys = {
+  accountCredentials: "farpanel.accountCredentials",
+  guestCredentials: "farpanel.guestCredentials",
+  pushToken: "farpanel.pushToken",
+  pendingSignOuts: "farpanel.pendingSignOuts",
+  offlineCache: "farpanel.offlineCache",
+} as const;

@@ -1,0 +1,37 @@
+import { parseNumberInput, validateNumber } from "../../../src/app/forms/numberInput";
+
+describe("parseNumberInput", () => {
+  it.each([
+    ["-18", -18],
+    ["7,5", 7.5],
+    ["-18,5", -18.5],
+    ["\u221218.5", -18.5],
+    [" +4 ", 4],
+    [",5", 0.5],
+    ["8.", 8],
+  ])("parses %p as %p", (text, expected) => {
+    expect(parseNumberInput(text)).toBe(expected);
+  });
+
+  it.each(["", " ", "-", ",", "1,2,3", "1,000.5", "1e3", "0x10", "8 °C", "Infinity"])("rejects %p", (text) => {
+    expect(parseNumberInput(text)).toBeNull();
+  });
+});
+
+describe("validateNumber", () => {
+  it.each(["0", "3600"])("accepts the limit %p", (text) => {
+    expect(validateNumber(text, { min: 0, max: 3600 })).toBeUndefined();
+  });
+
+  it.each(["-1", "3601"])("names the range for %p", (text) => {
+    expect(validateNumber(text, { min: 0, max: 3600 })).toBe("Enter a number from 0 to 3600.");
+  });
+
+  it("rejects a fraction where an integer is required", () => {
+    expect(validateNumber("1,5", { isInteger: true })).toBe("Enter a whole number.");
+  });
+
+  it("rejects empty text", () => {
+    expect(validateNumber("")).toBe("Enter a number.");
+  });
+});
