@@ -49,12 +49,16 @@ class SmtpMailGateway:
         self._timeout_seconds = timeout_seconds
 
     def send_mail(self, recipient: str, subject: str, body: str) -> None:
-        single_line_subject = " ".join(subject.split())
         try:
             with self._app.app_context(), _SmtpConnection(self._mail, self._timeout_seconds) as smtp:
-                smtp.send(Message(single_line_subject, recipients=[recipient], body=body))
+                smtp.send(Message(_sanitize_subject(subject), recipients=[recipient], body=body))
         except (OSError, BadHeaderError, UnicodeError) as error:
             raise MailError(f"SMTP delivery failed: {error!r}") from error
+
+
+def _sanitize_subject(subject: str) -> str:
+    # "=?" starts an RFC 2047 encoded word, which can decode to a line break.
+    return " ".join(subject.split()).replace("=?", "= ?")
 
 
 class _SmtpConnection(Connection):
