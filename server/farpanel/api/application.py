@@ -1,0 +1,28 @@
+from flask_openapi3 import Info, OpenAPI
+
+from farpanel.api.blueprint import BEARER_SCHEME_NAME
+from farpanel.api.errors import create_validation_error_response, register_error_handlers
+from farpanel.api.json_provider import PydanticJsonProvider
+from farpanel.api.routes import BLUEPRINTS
+from farpanel.api.schemas.errors import ErrorResponse
+
+MAX_REQUEST_BYTES = 2 * 1024 * 1024
+
+
+def create_api_application() -> OpenAPI:
+    """Create the Flask application with its routes and error handlers, which need no settings."""
+    app = OpenAPI(
+        "farpanel",
+        info=Info(title="Farpanel API", version="1"),
+        security_schemes={BEARER_SCHEME_NAME: {"type": "http", "scheme": "bearer"}},
+        validation_error_model=ErrorResponse,
+        validation_error_callback=create_validation_error_response,
+        doc_ui=False,
+        static_folder=None,
+    )
+    app.config["MAX_CONTENT_LENGTH"] = MAX_REQUEST_BYTES
+    app.json = PydanticJsonProvider(app)
+    register_error_handlers(app)
+    for blueprint in BLUEPRINTS:
+        app.register_api(blueprint)
+    return app

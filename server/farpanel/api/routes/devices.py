@@ -1,0 +1,40 @@
+from flask import Response
+
+from farpanel.api.authentication import get_current_user
+from farpanel.api.blueprint import create_blueprint
+from farpanel.api.context import get_context
+from farpanel.api.schemas.base import IdPath
+from farpanel.api.schemas.devices import ClaimDeviceRequest, DeviceListResponse, DeviceResponse, UpdateDeviceRequest
+from farpanel.api.serializers.devices import serialize_device, serialize_device_summary
+from farpanel.services.devices import snapshots
+
+blueprint = create_blueprint("devices")
+
+
+@blueprint.get("/devices", responses={200: DeviceListResponse})
+def list_devices() -> Response:
+    devices = snapshots.list_devices(get_context().session, get_current_user())
+    return DeviceListResponse(
+        items=[serialize_device_summary(snapshot, role) for snapshot, role in devices]
+    ).to_response()
+
+
+@blueprint.post("/devices", responses={201: DeviceResponse})
+def claim_device(body: ClaimDeviceRequest) -> Response:
+    raise NotImplementedError
+
+
+@blueprint.get("/devices/<uuid:id>", responses={200: DeviceResponse})
+def get_device(path: IdPath) -> Response:
+    details = snapshots.get_device_details(get_context().session, get_current_user(), path.id)
+    return serialize_device(details).to_response()
+
+
+@blueprint.patch("/devices/<uuid:id>", responses={200: DeviceResponse})
+def update_device(path: IdPath, body: UpdateDeviceRequest) -> Response:
+    raise NotImplementedError
+
+
+@blueprint.delete("/devices/<uuid:id>", responses={204: None})
+def delete_device(path: IdPath) -> Response:
+    raise NotImplementedError

@@ -1,0 +1,19 @@
+from flask import Flask
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from farpanel.api.application import create_api_application
+from farpanel.api.authentication import register_authentication
+from farpanel.api.context import register_context_factory
+from farpanel.domain.clock import Clock, get_utc_now
+from farpanel.gateways import Gateways
+from farpanel.services.context import ServiceContextFactory
+from farpanel.settings import Settings
+
+
+def create_app(settings: Settings, gateways: Gateways, clock: Clock = get_utc_now) -> Flask:
+    app = create_api_application()
+    register_context_factory(app, ServiceContextFactory(settings, gateways, clock))
+    register_authentication(app, settings.secret_key.get_secret_value())
+    proxy_count = settings.trusted_proxy_count
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    return app

@@ -1,0 +1,26 @@
+"""Reads a channel's latest value from its device's row."""
+
+from farpanel.domain.channels import get_value_index
+from farpanel.domain.enums import ChannelKind
+from farpanel.domain.scaling import SCALED_KINDS, scale_raw_value
+from farpanel.models import Channel, Device
+
+
+def get_raw_value(device: Device, channel: Channel) -> float | None:
+    if channel.kind is ChannelKind.IR:
+        return None if channel.ir_on is None else float(channel.ir_on)
+    return device.report_values[get_value_index(channel.kind, channel.index)]
+
+
+def get_channel_value(device: Device, channel: Channel) -> float | None:
+    """Return the value in user units, or None if it is unreadable or unknown."""
+    raw_value = get_raw_value(device, channel)
+    if raw_value is None or channel.kind not in SCALED_KINDS:
+        return raw_value
+    return scale_raw_value(raw_value, channel.scale_min, channel.scale_max)
+
+
+def get_linked_current(device: Device, channel: Channel) -> float | None:
+    if channel.linked_ct_index is None:
+        return None
+    return device.report_values[get_value_index(ChannelKind.CT, channel.linked_ct_index)]

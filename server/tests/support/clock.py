@@ -1,0 +1,15 @@
+from datetime import UTC, datetime, timedelta
+
+START_TIME = datetime(2027, 1, 8, 12, 0, tzinfo=UTC)
+
+
+class FakeClock:
+    def __init__(self):
+        self.now = START_TIME
+
+    def __call__(self):
+        return self.now
+
+    def advance(self, **duration):
+        """Move forward by the keyword arguments of `timedelta`."""
+        self.now += timedelta(**duration)
