@@ -1,0 +1,30 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+
+import { Icon } from "./Icon";
+import { ThemedText } from "./ThemedText";
+
+interface InlineErrorProps {
+  readonly message: string;
+}
+
+/** An error beside the field or control that caused it. */
+export function InlineError({ message }: InlineErrorProps) {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <View style={styles.error}>
+      <Icon name="error" size={18} tone="danger" />
+      <ThemedText role="alert" variant="note" tone="danger" style={styles.message}>
+        {message}
+      </ThemedText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { flexDirection: "row", gap: 6 },
+  message: { flex: 1 },
+});

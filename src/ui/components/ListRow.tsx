@@ -1,0 +1,99 @@
+import type { ReactElement, ReactNode } from "react";
+import { Pressable, StyleSheet, View, type AccessibilityProps } from "react-native";
+
+import type { Tone } from "../theme/colors";
+import type { IconName } from "../theme/icons";
+import { SPACING } from "../theme/metrics";
+import { useTheme } from "../theme/useTheme";
+import { Icon } from "./Icon";
+import { Subtitle } from "./Subtitle";
+import { ThemedText } from "./ThemedText";
+
+interface ListRowProps extends AccessibilityProps {
+  readonly title: string;
+  readonly subtitle?: ReactNode;
+  readonly icon?: IconName;
+  readonly iconTone?: Tone;
+  /** Static content at the end of the row, inside its touch target. */
+  readonly value?: ReactNode;
+  /** A control beside the row's touch target, which screen readers focus separately. */
+  readonly trailing?: ReactElement | false | null;
+  readonly chevron?: boolean;
+  readonly danger?: boolean;
+  readonly disabled?: boolean;
+  readonly onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  iconTone = "secondary",
+  value,
+  trailing,
+  chevron,
+  danger,
+  disabled,
+  onPress,
+  ...accessibilityProps
+}: ListRowProps) {
+  const { colors } = useTheme();
+  const enabledTone = danger ? "danger" : undefined;
+  const tone = disabled ? "secondary" : enabledTone;
+  const content = (
+    <>
+      {icon && <Icon name={icon} tone={tone ?? iconTone} />}
+      <View style={styles.texts}>
+        <ThemedText weight="medium" tone={tone}>
+          {title}
+        </ThemedText>
+        <Subtitle>{subtitle}</Subtitle>
+      </View>
+      {typeof value === "string" ? (
+        <ThemedText align="right" tone={tone} style={styles.value}>
+          {value}
+        </ThemedText>
+      ) : (
+        value
+      )}
+      {chevron && <Icon name="chevron_right" tone="secondary" />}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Pressable
+          role="button"
+          {...accessibilityProps}
+          disabled={disabled}
+          onPress={() => onPress()}
+          style={({ pressed }) => [styles.content, pressed && { backgroundColor: colors.pressed }]}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View accessible {...accessibilityProps} style={styles.content}>
+          {content}
+        </View>
+      )}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  content: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    paddingHorizontal: SPACING.card,
+    paddingVertical: 9,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: "55%" },
+  trailing: { maxWidth: "50%", paddingRight: SPACING.card },
+});

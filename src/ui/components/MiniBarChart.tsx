@@ -1,0 +1,63 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+
+import { useTheme } from "../theme/useTheme";
+
+const MIN_BAR_HEIGHT = 6;
+
+export interface ChartBar {
+  readonly minimum: number;
+  readonly maximum: number;
+  readonly danger?: boolean;
+}
+
+interface MiniBarChartProps {
+  /** Oldest first. An interval with no data is null. */
+  readonly bars: readonly (ChartBar | null)[];
+  readonly height?: number;
+  readonly muted?: boolean;
+  /** Without a label the chart is hidden from screen readers. */
+  readonly label?: string;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/** Each solid bar spans its interval's minimum to maximum, over a faint column down to the baseline. */
+export function MiniBarChart({ bars, height = 24, muted = false, label, style }: MiniBarChartProps) {
+  const { colors } = useTheme();
+  const values = bars.flatMap((bar) => (bar ? [bar.minimum, bar.maximum] : []));
+  const lowestValue = Math.min(...values);
+  const valueRange = Math.max(...values) - lowestValue;
+
+  function getOffset(value: number): number {
+    return valueRange > 0 ? ((value - lowestValue) / valueRange) * (height - MIN_BAR_HEIGHT) : 0;
+  }
+
+  function renderBar({ minimum, maximum, danger }: ChartBar) {
+    const activeColor = danger ? colors.chartDanger : colors.chart;
+    const backgroundColor = muted ? colors.muted : activeColor;
+    const bottom = getOffset(minimum);
+    const top = getOffset(maximum) + MIN_BAR_HEIGHT;
+    return (
+      <>
+        <View style={[styles.bar, styles.column, { backgroundColor, height: top }]} />
+        <View style={[styles.bar, { backgroundColor, bottom, height: top - bottom }]} />
+      </>
+    );
+  }
+
+  return (
+    <View accessible role="img" aria-label={label} aria-hidden={!label} style={[styles.chart, { height }, style]}>
+      {bars.map((bar, index) => (
+        <View key={index} style={styles.interval}>
+          {bar && renderBar(bar)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flexDirection: "row", gap: 2 },
+  interval: { flex: 1 },
+  bar: { position: "absolute", left: 0, right: 0, borderRadius: 2 },
+  column: { bottom: 0, opacity: 0.45 },
+});

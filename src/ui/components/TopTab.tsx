@@ -1,0 +1,55 @@
+import { Pressable, StyleSheet, View } from "react-native";
+
+import { MIN_TOUCH_SIZE, SPACING } from "../theme/metrics";
+import { useIsLargeText } from "../theme/useIsLargeText";
+import { useTheme } from "../theme/useTheme";
+import { Badge } from "./Badge";
+import { ThemedText } from "./ThemedText";
+
+const MAX_BADGE_COUNT = 99;
+
+interface TopTabProps {
+  readonly label: string;
+  readonly selected: boolean;
+  readonly badgeCount?: number;
+  readonly onPress: () => void;
+}
+
+export function TopTab({ label, selected, badgeCount = 0, onPress }: TopTabProps) {
+  const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  return (
+    <Pressable
+      role="tab"
+      aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
+      aria-selected={selected}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.tab,
+        isLargeText && styles.wideTab,
+        pressed && { backgroundColor: colors.pressed },
+      ]}
+    >
+      <ThemedText variant="label" tone={selected ? "accent" : "secondary"} numberOfLines={1}>
+        {label}
+      </ThemedText>
+      {badgeCount > 0 && <Badge label={badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(badgeCount)} />}
+      {selected && <View style={[styles.indicator, { backgroundColor: colors.accent }]} />}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: {
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.tiny,
+    padding: SPACING.tiny,
+  },
+  wideTab: { paddingHorizontal: SPACING.gap },
+  indicator: { position: "absolute", left: 0, right: 0, bottom: 0, height: 3 },
+});
