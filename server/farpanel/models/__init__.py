@@ -6,6 +6,7 @@ from farpanel.models.channel import Channel
 from farpanel.models.claim_release import ClaimRelease
 from farpanel.models.command import Command
 from farpanel.models.device import Device
+from farpanel.models.export import Export
 from farpanel.models.favorite_channel import FavoriteChannel
 from farpanel.models.history_entry import HistoryEntry
 from farpanel.models.invitation import Invitation
@@ -15,6 +16,7 @@ from farpanel.models.notification import Notification
 from farpanel.models.one_time_code import OneTimeCode
 from farpanel.models.push_token import PushToken
 from farpanel.models.rate_limit_counter import RateLimitCounter
+from farpanel.models.reading import HourlyReading, Reading
 from farpanel.models.user import User
 
 __all__ = [
@@ -26,8 +28,10 @@ __all__ = [
     "ClaimRelease",
     "Command",
     "Device",
+    "Export",
     "FavoriteChannel",
     "HistoryEntry",
+    "HourlyReading",
     "Invitation",
     "IrCode",
     "Membership",
@@ -35,5 +39,6 @@ __all__ = [
     "OneTimeCode",
     "PushToken",
     "RateLimitCounter",
+    "Reading",
     "User",
 ]

@@ -17,6 +17,38 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("serial", name=op.f("pk_claim_releases")),
     )
     op.create_table(
+        "hourly_readings",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("adc0_unit", sa.Text(), nullable=False),
+        sa.Column("adc1_unit", sa.Text(), nullable=False),
+        sa.Column("temp0_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("hum0_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("ct0_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("ct1_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("adc0_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("adc1_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("temp0_minimum", sa.Double(), nullable=True),
+        sa.Column("temp0_maximum", sa.Double(), nullable=True),
+        sa.Column("temp0_sum", sa.Double(), server_default="0", nullable=False),
+        sa.Column("hum0_minimum", sa.Double(), nullable=True),
+        sa.Column("hum0_maximum", sa.Double(), nullable=True),
+        sa.Column("hum0_sum", sa.Double(), server_default="0", nullable=False),
+        sa.Column("ct0_minimum", sa.Double(), nullable=True),
+        sa.Column("ct0_maximum", sa.Double(), nullable=True),
+        sa.Column("ct0_sum", sa.Double(), server_default="0", nullable=False),
+        sa.Column("ct1_minimum", sa.Double(), nullable=True),
+        sa.Column("ct1_maximum", sa.Double(), nullable=True),
+        sa.Column("ct1_sum", sa.Double(), server_default="0", nullable=False),
+        sa.Column("adc0_minimum", sa.Double(), nullable=True),
+        sa.Column("adc0_maximum", sa.Double(), nullable=True),
+        sa.Column("adc0_sum", sa.Double(), server_default="0", nullable=False),
+        sa.Column("adc1_minimum", sa.Double(), nullable=True),
+        sa.Column("adc1_maximum", sa.Double(), nullable=True),
+        sa.Column("adc1_sum", sa.Double(), server_default="0", nullable=False),
+        sa.PrimaryKeyConstraint("device_id", "started_at", "adc0_unit", "adc1_unit", name=op.f("pk_hourly_readings")),
+    )
+    op.create_table(
         "one_time_codes",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -29,6 +61,39 @@ def upgrade() -> None:
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("window_ends_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "readings",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("adc0_unit", sa.Text(), nullable=False),
+        sa.Column("adc1_unit", sa.Text(), nullable=False),
+        sa.Column("temp0_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("hum0_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("ct0_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("ct1_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("adc0_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("adc1_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("temp0_minimum", sa.Double(), nullable=True),
+        sa.Column("temp0_maximum", sa.Double(), nullable=True),
+        sa.Column("temp0_sum", sa.Double(), server_default="0", nullable=False),
+        sa.Column("hum0_minimum", sa.Double(), nullable=True),
+        sa.Column("hum0_maximum", sa.Double(), nullable=True),
+        sa.Column("hum0_sum", sa.Double(), server_default="0", nullable=False),
+        sa.Column("ct0_minimum", sa.Double(), nullable=True),
+        sa.Column("ct0_maximum", sa.Double(), nullable=True),
+        sa.Column("ct0_sum", sa.Double(), server_default="0", nullable=False),
+        sa.Column("ct1_minimum", sa.Double(), nullable=True),
+        sa.Column("ct1_maximum", sa.Double(), nullable=True),
+        sa.Column("ct1_sum", sa.Double(), server_default="0", nullable=False),
+        sa.Column("adc0_minimum", sa.Double(), nullable=True),
+        sa.Column("adc0_maximum", sa.Double(), nullable=True),
+        sa.Column("adc0_sum", sa.Double(), server_default="0", nullable=False),
+        sa.Column("adc1_minimum", sa.Double(), nullable=True),
+        sa.Column("adc1_maximum", sa.Double(), nullable=True),
+        sa.Column("adc1_sum", sa.Double(), server_default="0", nullable=False),
+        sa.PrimaryKeyConstraint("device_id", "started_at", "adc0_unit", "adc1_unit", name=op.f("pk_readings")),
+        postgresql_with={"fillfactor": 70},
     )
     op.create_table(
         "users",
@@ -119,6 +184,48 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_channels")),
         sa.UniqueConstraint("device_id", "kind", "index", name=op.f("uq_channels_device_id_kind_index")),
     )
+    op.create_table(
+        "exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("readings", "alarms", "history", name="exportkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("start_time", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_time", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "running", "done", "failed", "expired", name="exportstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_cleanup_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_exports_device_id"), ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_exports_user_id"), ondelete="SET NULL"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_exports")),
+    )
+    op.create_index(op.f("ix_exports_device_id"), "exports", ["device_id"], unique=False)
+    op.create_index(op.f("ix_exports_expires_at"), "exports", ["expires_at"], unique=False)
+    op.create_index(
+        op.f("ix_exports_next_attempt_at"),
+        "exports",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_exports_user_id"), "exports", ["user_id"], unique=False)
     op.create_table(
         "invitations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -489,6 +596,15 @@ def downgrade() -> None:
     op.drop_table("memberships")
     op.drop_index(op.f("ix_invitations_email"), table_name="invitations")
     op.drop_table("invitations")
+    op.drop_index(op.f("ix_exports_user_id"), table_name="exports")
+    op.drop_index(
+        op.f("ix_exports_next_attempt_at"),
+        table_name="exports",
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_exports_expires_at"), table_name="exports")
+    op.drop_index(op.f("ix_exports_device_id"), table_name="exports")
+    op.drop_table("exports")
     op.drop_table("channels")
     op.drop_index(op.f("ix_devices_owner_id"), table_name="devices")
     op.drop_index(op.f("ix_devices_is_shared"), table_name="devices", postgresql_where=sa.text("is_shared"))
@@ -496,6 +612,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_tokens_user_id"), table_name="auth_tokens")
     op.drop_table("auth_tokens")
     op.drop_table("users")
+    op.drop_table("readings")
     op.drop_table("rate_limit_counters")
     op.drop_table("one_time_codes")
+    op.drop_table("hourly_readings")
     op.drop_table("claim_releases")
