@@ -17,6 +17,7 @@ from farpanel.models.one_time_code import OneTimeCode
 from farpanel.models.push_token import PushToken
 from farpanel.models.rate_limit_counter import RateLimitCounter
 from farpanel.models.reading import HourlyReading, Reading
+from farpanel.models.scheduler_heartbeat import SchedulerHeartbeat
 from farpanel.models.user import User
 
 __all__ = [
@@ -40,5 +41,6 @@ __all__ = [
     "PushToken",
     "RateLimitCounter",
     "Reading",
+    "SchedulerHeartbeat",
     "User",
 ]

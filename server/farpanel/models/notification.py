@@ -13,7 +13,7 @@ class Notification(Base):
     """An outbox row: one push or e-mail to one recipient."""
 
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "next_attempt_at", postgresql_where=text("next_attempt_at IS NOT NULL")),)
+    __table_args__ = (Index(None, "medium", "next_attempt_at", postgresql_where=text("next_attempt_at IS NOT NULL")),)
 
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UserForeignKey | None] = mapped_column(index=True)
@@ -28,7 +28,9 @@ class Notification(Base):
     body: Mapped[str]
     data: Mapped[dict[str, Any]] = mapped_column(default=dict)
 
-    created_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(index=True)
     attempt_count: Mapped[int] = mapped_column(default=0)
+    # The end of the lease while `lease_id` is set. None once the notification is sent or abandoned.
     next_attempt_at: Mapped[datetime | None]
+    lease_id: Mapped[UUID | None] = mapped_column(index=True)
     sent_at: Mapped[datetime | None]

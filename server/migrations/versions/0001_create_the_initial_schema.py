@@ -96,6 +96,12 @@ def upgrade() -> None:
         postgresql_with={"fillfactor": 70},
     )
     op.create_table(
+        "scheduler_heartbeats",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scheduler_heartbeats")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
@@ -300,6 +306,7 @@ def upgrade() -> None:
     op.create_table(
         "commands",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("device_id", sa.Uuid(), nullable=False),
         sa.Column("channel_id", sa.Uuid(), nullable=True),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -342,10 +349,15 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
+        sa.Column(
+            "ir_slot", sa.Enum("on", "off", "toggle", name="irslot", native_enum=False, length=32), nullable=True
+        ),
         sa.Column("payload", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("leased_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("acked_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["channel_id"], ["channels.id"], name=op.f("fk_commands_channel_id"), ondelete="CASCADE"
@@ -353,8 +365,10 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_commands_device_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_commands")),
     )
-    op.create_index(op.f("ix_commands_channel_id"), "commands", ["channel_id"], unique=False)
-    op.create_index(op.f("ix_commands_device_id"), "commands", ["device_id"], unique=False)
+    op.create_index(
+        op.f("ix_commands_channel_id_sequence_number"), "commands", ["channel_id", "sequence_number"], unique=False
+    )
+    op.create_index(op.f("ix_commands_device_id_status"), "commands", ["device_id", "status"], unique=False)
     op.create_index(
         op.f("ix_commands_expires_at"),
         "commands",
@@ -540,6 +554,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lease_id", sa.Uuid(), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["alarm_id"], ["alarms.id"], name=op.f("fk_notifications_alarm_id"), ondelete="CASCADE"
@@ -548,10 +563,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
     op.create_index(op.f("ix_notifications_alarm_id"), "notifications", ["alarm_id"], unique=False)
+    op.create_index(op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False)
+    op.create_index(op.f("ix_notifications_lease_id"), "notifications", ["lease_id"], unique=False)
     op.create_index(
-        op.f("ix_notifications_next_attempt_at"),
+        op.f("ix_notifications_medium_next_attempt_at"),
         "notifications",
-        ["next_attempt_at"],
+        ["medium", "next_attempt_at"],
         unique=False,
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
@@ -561,10 +578,12 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
     op.drop_index(
-        op.f("ix_notifications_next_attempt_at"),
+        op.f("ix_notifications_medium_next_attempt_at"),
         table_name="notifications",
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
+    op.drop_index(op.f("ix_notifications_lease_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_alarm_id"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index("uq_alarms_active_rule", table_name="alarms", postgresql_where=sa.text("cleared_at IS NULL"))
@@ -583,8 +602,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_favorite_channels_channel_id"), table_name="favorite_channels")
     op.drop_table("favorite_channels")
     op.drop_index(op.f("ix_commands_expires_at"), table_name="commands", postgresql_where=sa.text("status = 'pending'"))
-    op.drop_index(op.f("ix_commands_device_id"), table_name="commands")
-    op.drop_index(op.f("ix_commands_channel_id"), table_name="commands")
+    op.drop_index(op.f("ix_commands_device_id_status"), table_name="commands")
+    op.drop_index(op.f("ix_commands_channel_id_sequence_number"), table_name="commands")
     op.drop_table("commands")
     op.drop_index(op.f("ix_alarm_rules_device_id"), table_name="alarm_rules")
     op.drop_index(op.f("ix_alarm_rules_channel_id"), table_name="alarm_rules")
@@ -612,6 +631,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_tokens_user_id"), table_name="auth_tokens")
     op.drop_table("auth_tokens")
     op.drop_table("users")
+    op.drop_table("scheduler_heartbeats")
     op.drop_table("readings")
     op.drop_table("rate_limit_counters")
     op.drop_table("one_time_codes")
