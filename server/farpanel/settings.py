@@ -1,3 +1,5 @@
+from typing import Literal
+
 from pydantic import Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -12,6 +14,7 @@ class Settings(BaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     broker_url: str = Field(repr=False)
     trusted_proxy_count: int = Field(default=0, ge=0)
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
     relay_server_url: str
     relay_server_api_key: SecretStr
@@ -23,6 +26,7 @@ class Settings(BaseSettings):
     mail_server: str
     mail_port: int = 587
     mail_use_tls: bool = True
+    mail_use_ssl: bool = False
     mail_username: str | None = None
     mail_password: SecretStr | None = None
     mail_default_sender: str

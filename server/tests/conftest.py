@@ -12,6 +12,7 @@ from tests.support.clock import FakeClock
 from tests.support.database import create_temporary_database
 from tests.support.factory import Factory
 from tests.support.relay_events import WebhookClient
+from tests.support.scheduler import SynchronousScheduler
 from tests.support.settings import create_test_settings
 
 
@@ -56,6 +57,11 @@ def app(settings, gateways, clock):
 @pytest.fixture
 def context_factory(app):
     return get_context_factory(app)
+
+
+@pytest.fixture
+def scheduler(context_factory):
+    return SynchronousScheduler(context_factory)
 
 
 @pytest.fixture

@@ -2,8 +2,8 @@ from itertools import count
 
 from farpanel.api.authentication import encode_auth_token
 from farpanel.api.context import get_context_factory
-from farpanel.domain.enums import ConnectionType, Role
-from farpanel.models import Membership, User
+from farpanel.domain.enums import ConnectionType, PushPlatform, Role
+from farpanel.models import Membership, PushToken, User
 from farpanel.services.accounts.auth_tokens import add_auth_token
 from farpanel.services.devices.creation import add_device
 from tests.support.api_client import ApiClient
@@ -53,6 +53,10 @@ class Factory:
         self.save_rows(
             Membership(device_id=device.id, user_id=client.user.id, role=Role.OPERATOR, added_at=device.created_at)
         )
+
+    def add_push_token(self, client, token="push-token", platform=PushPlatform.ANDROID):
+        user = client.user
+        self.save_rows(PushToken(token=token, platform=platform, user_id=user.id, registered_at=user.created_at))
 
 
 def get_channel_id(device, kind, index=0):

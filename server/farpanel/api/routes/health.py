@@ -1,3 +1,15 @@
+from flask import Response
+
 from farpanel.api.blueprint import create_blueprint
+from farpanel.api.context import get_context
+from farpanel.api.schemas.health import HealthResponse
+from farpanel.services.health import check_scheduler_heartbeat
 
 blueprint = create_blueprint("health", authenticated=False)
+
+
+@blueprint.get("/health", responses={200: HealthResponse})
+def get_health() -> Response:
+    """Answers 503 while the database is unreachable or no scheduler is running its steps."""
+    check_scheduler_heartbeat(get_context())
+    return HealthResponse(status="ok").to_response()
