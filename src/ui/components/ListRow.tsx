@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View, type AccessibilityProps } from "react-nati
 import type { Tone } from "../theme/colors";
 import type { IconName } from "../theme/icons";
 import { SPACING } from "../theme/metrics";
+import { useIsLargeText } from "../theme/useIsLargeText";
 import { useTheme } from "../theme/useTheme";
 import { Icon } from "./Icon";
 import { Subtitle } from "./Subtitle";
@@ -38,8 +39,10 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const enabledTone = danger ? "danger" : undefined;
   const tone = disabled ? "secondary" : enabledTone;
+  const isTextValue = typeof value === "string";
   const content = (
     <>
       {icon && <Icon name={icon} tone={tone ?? iconTone} />}
@@ -48,14 +51,14 @@ export function ListRow({
           {title}
         </ThemedText>
         <Subtitle>{subtitle}</Subtitle>
+        {isTextValue && isLargeText && <ThemedText tone={tone}>{value}</ThemedText>}
       </View>
-      {typeof value === "string" ? (
+      {isTextValue && !isLargeText && (
         <ThemedText align="right" tone={tone} style={styles.value}>
           {value}
         </ThemedText>
-      ) : (
-        value
       )}
+      {!isTextValue && value}
       {chevron && <Icon name="chevron_right" tone="secondary" />}
     </>
   );

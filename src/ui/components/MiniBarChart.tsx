@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
   chart: { flexDirection: "row", gap: 2 },
   interval: { flex: 1 },
   bar: { position: "absolute", left: 0, right: 0, borderRadius: 2 },
-  column: { bottom: 0, opacity: 0.45 },
+  column: { bottom: 0, opacity: 0.55 },
 });

@@ -26,10 +26,11 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.gap,
+    flexWrap: "wrap",
+    columnGap: SPACING.gap,
     marginTop: SPACING.small,
     marginBottom: -SPACING.tiny,
   },
   headerWithAction: { marginTop: -SPACING.tiny, marginBottom: -SPACING.gap },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -30,7 +30,7 @@ export function TopTab({ label, selected, badgeCount = 0, onPress }: TopTabProps
         pressed && { backgroundColor: colors.pressed },
       ]}
     >
-      <ThemedText variant="label" tone={selected ? "accent" : "secondary"} numberOfLines={1}>
+      <ThemedText variant="label" weight="semiBold" tone={selected ? "accent" : "secondary"} numberOfLines={1}>
         {label}
       </ThemedText>
       {badgeCount > 0 && <Badge label={badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(badgeCount)} />}

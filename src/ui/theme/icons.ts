@@ -28,7 +28,7 @@ export const ICON_CODE_POINTS = {
   content_copy: 0xe14d,
   crown: 0xecb3,
   delete: 0xe872,
-  description: 0xe683,
+  description: 0xe873,
   do_not_disturb_on: 0xe15c,
   download: 0xe171,
   edit: 0xe150,
