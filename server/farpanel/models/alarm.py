@@ -14,6 +14,18 @@ class Alarm(Base):
         Index(None, "device_id", "started_at", "id"),
         Index("ix_alarms_active", "device_id", postgresql_where=text("cleared_at IS NULL")),
         Index("uq_alarms_active_rule", "rule_id", unique=True, postgresql_where=text("cleared_at IS NULL")),
+        Index(
+            "uq_alarms_active_device_offline",
+            "device_id",
+            unique=True,
+            postgresql_where=text("cleared_at IS NULL AND kind = 'deviceOffline'"),
+        ),
+        Index(
+            "uq_alarms_active_sensor_fault",
+            "channel_id",
+            unique=True,
+            postgresql_where=text("cleared_at IS NULL AND kind = 'sensorFault'"),
+        ),
         Index(None, "next_repeat_at", postgresql_where=text("next_repeat_at IS NOT NULL")),
     )
 

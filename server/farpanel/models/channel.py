@@ -1,17 +1,22 @@
 from datetime import datetime
 
-from sqlalchemy import UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from farpanel.domain.channels import DEFAULT_CT_THRESHOLD_AMPERES
 from farpanel.domain.enums import ChannelKind
+from farpanel.domain.timers import Timer, restore_timer
 from farpanel.models.base import Base, DeviceForeignKey, UuidPrimaryKey
 from farpanel.models.ir_code import IrCode
 
 
 class Channel(Base):
     __tablename__ = "channels"
-    __table_args__ = (UniqueConstraint("device_id", "kind", "index"),)
+    __table_args__ = (
+        UniqueConstraint("device_id", "kind", "index"),
+        Index(None, "ir_on_due_at", postgresql_where=text("ir_on_due_at IS NOT NULL")),
+        Index(None, "fault_due_at", postgresql_where=text("fault_due_at IS NOT NULL")),
+    )
 
     id: Mapped[UuidPrimaryKey]
     device_id: Mapped[DeviceForeignKey]
@@ -32,6 +37,27 @@ class Channel(Base):
     # The detected state of an IR entry; None while it is unknown.
     ir_on: Mapped[bool | None]
     # Set while the current is at or above `ct_threshold` and the state has not turned on yet.
+    ir_on_ends_at: Mapped[datetime | None]
     ir_on_due_at: Mapped[datetime | None]
 
+    # Set while the channel has an enabled rule and is unreadable, until the sensor fault alarm is raised.
+    fault_ends_at: Mapped[datetime | None]
+    fault_due_at: Mapped[datetime | None]
+
     ir_codes: Mapped[list[IrCode]] = relationship(cascade="all, delete-orphan", passive_deletes=True)
+
+    @property
+    def ir_on_timer(self) -> Timer | None:
+        return restore_timer(self.ir_on_ends_at, self.ir_on_due_at)
+
+    @ir_on_timer.setter
+    def ir_on_timer(self, timer: Timer | None) -> None:
+        self.ir_on_ends_at, self.ir_on_due_at = timer or (None, None)
+
+    @property
+    def fault_timer(self) -> Timer | None:
+        return restore_timer(self.fault_ends_at, self.fault_due_at)
+
+    @fault_timer.setter
+    def fault_timer(self, timer: Timer | None) -> None:
+        self.fault_ends_at, self.fault_due_at = timer or (None, None)

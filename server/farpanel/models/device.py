@@ -37,6 +37,11 @@ class Device(Base):
     report_values: Mapped[list[float | None]] = mapped_column(
         ARRAY(Double, dimensions=1), default=lambda: [None] * len(FIXED_CHANNELS)
     )
+    # Set while a device that has reported is offline.
+    outage_started_at: Mapped[datetime | None]
+    # Derived from the device's rules, alarms and IR entries; see `domain.steady_state`. None means not derived yet.
+    steady_ranges: Mapped[list[list[float]] | None] = mapped_column(ARRAY(Double, dimensions=2), deferred=True)
+    steady_until: Mapped[datetime | None]
     last_operator_id: Mapped[ActorId | None]
     last_operated_at: Mapped[datetime | None]
 

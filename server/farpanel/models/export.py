@@ -30,6 +30,10 @@ class Export(Base):
     next_attempt_at: Mapped[datetime | None]
 
     created_at: Mapped[datetime]
-    expires_at: Mapped[datetime] = mapped_column(index=True)
+    expires_at: Mapped[datetime]
     # The earliest time at which the cleanup of an expired or orphaned export is enqueued.
     next_cleanup_at: Mapped[datetime]
+
+    @property
+    def file_key(self) -> str:
+        return f"exports/{self.id}.csv"

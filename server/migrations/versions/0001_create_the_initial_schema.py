@@ -141,6 +141,9 @@ def upgrade() -> None:
         sa.Column("online", sa.Boolean(), nullable=False),
         sa.Column("last_seen", sa.DateTime(timezone=True), nullable=True),
         sa.Column("report_values", postgresql.ARRAY(sa.Double(), dimensions=1), nullable=False),
+        sa.Column("outage_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("steady_ranges", postgresql.ARRAY(sa.Double(), dimensions=2), nullable=True),
+        sa.Column("steady_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_operator_id", sa.Uuid(), nullable=True),
         sa.Column("last_operated_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_devices_owner_id")),
@@ -185,10 +188,27 @@ def upgrade() -> None:
         sa.Column("confirm_before_switching", sa.Boolean(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("ir_on", sa.Boolean(), nullable=True),
+        sa.Column("ir_on_ends_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("ir_on_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("fault_ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("fault_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_channels_device_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_channels")),
         sa.UniqueConstraint("device_id", "kind", "index", name=op.f("uq_channels_device_id_kind_index")),
+    )
+    op.create_index(
+        op.f("ix_channels_fault_due_at"),
+        "channels",
+        ["fault_due_at"],
+        unique=False,
+        postgresql_where=sa.text("fault_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_channels_ir_on_due_at"),
+        "channels",
+        ["ir_on_due_at"],
+        unique=False,
+        postgresql_where=sa.text("ir_on_due_at IS NOT NULL"),
     )
     op.create_table(
         "exports",
@@ -223,7 +243,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_exports")),
     )
     op.create_index(op.f("ix_exports_device_id"), "exports", ["device_id"], unique=False)
-    op.create_index(op.f("ix_exports_expires_at"), "exports", ["expires_at"], unique=False)
     op.create_index(
         op.f("ix_exports_next_attempt_at"),
         "exports",
@@ -293,6 +312,9 @@ def upgrade() -> None:
         sa.Column("enabled", sa.Boolean(), nullable=False),
         sa.Column("shelved_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("hold_ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hold_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hold_peak_value", sa.Double(), nullable=True),
         sa.ForeignKeyConstraint(
             ["channel_id"], ["channels.id"], name=op.f("fk_alarm_rules_channel_id"), ondelete="CASCADE"
         ),
@@ -303,6 +325,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_alarm_rules_channel_id"), "alarm_rules", ["channel_id"], unique=False)
     op.create_index(op.f("ix_alarm_rules_device_id"), "alarm_rules", ["device_id"], unique=False)
+    op.create_index(
+        op.f("ix_alarm_rules_hold_due_at"),
+        "alarm_rules",
+        ["hold_due_at"],
+        unique=False,
+        postgresql_where=sa.text("hold_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_alarm_rules_shelved_until"),
+        "alarm_rules",
+        ["shelved_until"],
+        unique=False,
+        postgresql_where=sa.text("shelved_until IS NOT NULL"),
+    )
     op.create_table(
         "commands",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -533,7 +569,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_alarms_rule_id"), "alarms", ["rule_id"], unique=False)
     op.create_index(
+        "uq_alarms_active_device_offline",
+        "alarms",
+        ["device_id"],
+        unique=True,
+        postgresql_where=sa.text("cleared_at IS NULL AND kind = 'deviceOffline'"),
+    )
+    op.create_index(
         "uq_alarms_active_rule", "alarms", ["rule_id"], unique=True, postgresql_where=sa.text("cleared_at IS NULL")
+    )
+    op.create_index(
+        "uq_alarms_active_sensor_fault",
+        "alarms",
+        ["channel_id"],
+        unique=True,
+        postgresql_where=sa.text("cleared_at IS NULL AND kind = 'sensorFault'"),
     )
     op.create_table(
         "notifications",
@@ -586,7 +636,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_alarm_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(
+        "uq_alarms_active_sensor_fault",
+        table_name="alarms",
+        postgresql_where=sa.text("cleared_at IS NULL AND kind = 'sensorFault'"),
+    )
     op.drop_index("uq_alarms_active_rule", table_name="alarms", postgresql_where=sa.text("cleared_at IS NULL"))
+    op.drop_index(
+        "uq_alarms_active_device_offline",
+        table_name="alarms",
+        postgresql_where=sa.text("cleared_at IS NULL AND kind = 'deviceOffline'"),
+    )
     op.drop_index(op.f("ix_alarms_rule_id"), table_name="alarms")
     op.drop_index(
         op.f("ix_alarms_next_repeat_at"), table_name="alarms", postgresql_where=sa.text("next_repeat_at IS NOT NULL")
@@ -605,6 +665,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_commands_device_id_status"), table_name="commands")
     op.drop_index(op.f("ix_commands_channel_id_sequence_number"), table_name="commands")
     op.drop_table("commands")
+    op.drop_index(
+        op.f("ix_alarm_rules_shelved_until"),
+        table_name="alarm_rules",
+        postgresql_where=sa.text("shelved_until IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_alarm_rules_hold_due_at"),
+        table_name="alarm_rules",
+        postgresql_where=sa.text("hold_due_at IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_alarm_rules_device_id"), table_name="alarm_rules")
     op.drop_index(op.f("ix_alarm_rules_channel_id"), table_name="alarm_rules")
     op.drop_table("alarm_rules")
@@ -621,9 +691,14 @@ def downgrade() -> None:
         table_name="exports",
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
-    op.drop_index(op.f("ix_exports_expires_at"), table_name="exports")
     op.drop_index(op.f("ix_exports_device_id"), table_name="exports")
     op.drop_table("exports")
+    op.drop_index(
+        op.f("ix_channels_ir_on_due_at"), table_name="channels", postgresql_where=sa.text("ir_on_due_at IS NOT NULL")
+    )
+    op.drop_index(
+        op.f("ix_channels_fault_due_at"), table_name="channels", postgresql_where=sa.text("fault_due_at IS NOT NULL")
+    )
     op.drop_table("channels")
     op.drop_index(op.f("ix_devices_owner_id"), table_name="devices")
     op.drop_index(op.f("ix_devices_is_shared"), table_name="devices", postgresql_where=sa.text("is_shared"))
