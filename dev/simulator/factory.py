@@ -12,6 +12,7 @@ from dev.simulator.routes.context import EXTENSION_KEY, SimulatorContext
 
 def create_simulator_app(context: SimulatorContext) -> Flask:
     app = Flask(__name__)
+    app.jinja_options = {"autoescape": True}
     app.extensions[EXTENSION_KEY] = context
     for blueprint in (control.blueprint, push_gateway.blueprint, relay_server.blueprint):
         app.register_blueprint(blueprint)

@@ -9,7 +9,11 @@ from typing import Literal
 
 MAX_RAW_VALUE = 4095
 APPLIANCE_CURRENT_AMPS = 0.52
+APPLIANCE_CT_INDEX = 1
 SECONDS_PER_HOUR = 3600
+# A slow drift, like the weather, makes each day differ from the previous one.
+DRIFT_PERIOD_HOURS = 151
+DRIFT_TO_AMPLITUDE_RATIO = 0.25
 
 ProfileName = Literal["testBench", "coldRoom", "greenhouse", "pumpHouse"]
 
@@ -29,7 +33,8 @@ class Signal:
     def get_steady_value(self, timestamp: float, relays: Sequence[bool]) -> float:
         local_hours = (timestamp - time.timezone) / SECONDS_PER_HOUR
         phase = math.tau * (local_hours - self.peak_hour) / self.period_hours
-        return self.mean + self.amplitude * math.cos(phase) + sum(compress(self.relay_offsets, relays))
+        drift = DRIFT_TO_AMPLITUDE_RATIO * math.sin(math.tau * local_hours / DRIFT_PERIOD_HOURS)
+        return self.mean + self.amplitude * (math.cos(phase) + drift) + sum(compress(self.relay_offsets, relays))
 
     def advance_value(self, value: float, elapsed_seconds: float, timestamp: float, relays: Sequence[bool]) -> float:
         steady_value = self.get_steady_value(timestamp, relays)
@@ -62,7 +67,7 @@ PROFILES: dict[ProfileName, SiteProfile] = {
     ),
     # Relays: compressor, defrost heater, lights. ADCs: suction pressure, drain tank level.
     "coldRoom": SiteProfile(
-        temp=Signal(18, 1.1, noise=0.05, period_hours=4, relay_offsets=(-14.4, 7, 0.3), time_constant_seconds=4200),
+        temp=Signal(18, 2.2, noise=0.05, period_hours=4, relay_offsets=(-14.4, 4, 0.3), time_constant_seconds=4200),
         hum=Signal(72, 3, noise=0.2, period_hours=8, relay_offsets=(14, 5, 0)),
         adc=(
             Signal(2300, 90, noise=5, period_hours=8, relay_offsets=(-1338, 0, 0), time_constant_seconds=20),

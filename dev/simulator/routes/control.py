@@ -19,7 +19,7 @@ blueprint = Blueprint("control", __name__)
 def render_control_page() -> ResponseReturnValue:
     message_store = get_context().message_store
     return render_template(
-        "control.html",
+        "control.html.jinja",
         modules=_serialize_modules(),
         pushes=message_store.pushes[-PAGE_MESSAGE_COUNT:],
         emails=message_store.emails[-PAGE_MESSAGE_COUNT:],

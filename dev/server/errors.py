@@ -1,0 +1,2 @@
+class DevServerError(Exception):
+    """A failure whose one-line message replaces the traceback."""

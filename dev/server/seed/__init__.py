@@ -1,0 +1,1 @@
+"""Sample data: test logins, devices and a month of their records."""
