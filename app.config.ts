@@ -1,6 +1,6 @@
 import type { ExpoConfig } from "expo/config";
 
-const APPLICATION_ID = "app.farpanel.mobile";
+const APPLICATION_ID = "com.farpanel.app";
 const DARK_BACKGROUND_COLOR = "#002b36";
 const LIGHT_BACKGROUND_COLOR = "#eee8d5";
 const ACCENT_COLOR = "#d9a514";

@@ -36,6 +36,11 @@ export class FakePushGateway implements PushGateway {
     return this.getPermission();
   }
 
+  /** Plays a user who turns notifications on there. The app sees the change when it resumes. */
+  openSystemSettings(): Promise<void> {
+    return this.updateSettings({ permission: "granted" });
+  }
+
   async getToken(): Promise<PushToken | null> {
     const settings = await this.settings.read();
     if (settings?.isUnavailable) return null;

@@ -4,4 +4,5 @@ export const storageKeys = {
   pushToken: "farpanel.pushToken",
   pendingSignOuts: "farpanel.pendingSignOuts",
   offlineCache: "farpanel.offlineCache",
+  localChannelTexts: "farpanel.localChannelTexts",
 } as const;

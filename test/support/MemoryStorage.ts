@@ -1,7 +1,11 @@
 import type { KeyValueStorage } from "../../src/storage/KeyValueStorage";
 
 export class MemoryStorage implements KeyValueStorage {
-  readonly items = new Map<string, string>();
+  readonly items: Map<string, string>;
+
+  constructor(items: Record<string, string> = {}) {
+    this.items = new Map(Object.entries(items));
+  }
 
   async getItem(key: string) {
     return this.items.get(key) ?? null;

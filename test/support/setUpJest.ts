@@ -1,4 +1,16 @@
+import { cleanup } from "@testing-library/react-native";
+
+import { installAppStateFake } from "./appState";
+import { runCleanupFunctions } from "./cleanup";
+
 jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+
+installAppStateFake();
+
+afterEach(() => {
+  cleanup();
+  runCleanupFunctions();
+});

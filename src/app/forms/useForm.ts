@@ -2,16 +2,14 @@ import { useRef, useState } from "react";
 
 import { reportUnexpectedError } from "../errors/reportUnexpectedError";
 import { useServices } from "../services/ServicesProvider";
-import { type ErrorCodeFields, type FieldErrors, type FormErrors, getSubmitErrors } from "./submitErrors";
+import { type FieldErrors, type FormErrors, getSubmitErrors, type SubmitErrorOptions } from "./submitErrors";
 
-interface FormOptions<Values> {
+interface FormOptions<Values> extends SubmitErrorOptions<NoInfer<Values>> {
   /** Read on the first render only, so that a refetch never replaces typed text. */
   readonly initialValues: Values;
   /** Returns a message for each invalid field, and undefined for a valid one. */
   readonly validate?: (values: Values) => FieldErrors<Values>;
   readonly onSubmit: (values: Values) => Promise<unknown>;
-  /** The field under which an API error other than a 422 appears. */
-  readonly errorCodeFields?: ErrorCodeFields<Values>;
 }
 
 type TextFieldName<Values> = { [Name in keyof Values]: string extends Values[Name] ? Name : never }[keyof Values];
@@ -58,7 +56,7 @@ export function useForm<Values extends object>(options: FormOptions<Values>): Fo
       setSavedValues(values);
     } catch (error) {
       reportUnexpectedError(crashReporter, error, "form");
-      setErrors(getSubmitErrors(error, values, options.errorCodeFields));
+      setErrors(getSubmitErrors(error, values, options));
     } finally {
       isSubmittingRef.current = false;
       setIsSubmitting(false);

@@ -21,6 +21,7 @@ export interface PushGateway {
   getPermission(): Promise<PushPermission>;
   /** Shows the system prompt if the system still allows one. */
   requestPermission(): Promise<PushPermission>;
+  openSystemSettings(): Promise<void>;
   /** Returns null if push is unavailable, as in an Android build with no Firebase configuration. */
   getToken(): Promise<PushToken | null>;
   /** Makes this phone display the messages that are sent to `token`. */

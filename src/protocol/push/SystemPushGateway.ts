@@ -1,4 +1,5 @@
 import * as Notifications from "expo-notifications";
+import { Linking } from "react-native";
 
 import { parsePushData } from "./parsePushData";
 import type { PushGateway, PushMessage, PushPermission, PushToken } from "./PushGateway";
@@ -21,6 +22,10 @@ export class SystemPushGateway implements PushGateway {
     // Android 13 shows the prompt only after the app has created a channel.
     await createAlarmChannel();
     return toPushPermission(await Notifications.requestPermissionsAsync());
+  }
+
+  openSystemSettings(): Promise<void> {
+    return Linking.openSettings();
   }
 
   async getToken(): Promise<PushToken | null> {

@@ -1,0 +1,80 @@
+import { readdir, rm } from "node:fs/promises";
+import path from "node:path";
+import { parseArgs } from "node:util";
+
+import type { Browser } from "playwright-core";
+
+import { REPOSITORY_ROOT } from "../../support/serverProcess";
+import { createAppPage } from "../support/createAppPage";
+import { startBrowserEnvironment } from "../support/startBrowserEnvironment";
+import type { Scene } from "./Scene";
+
+const SCENE_DIRECTORY = path.join(__dirname, "scenes");
+const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, "screenshots");
+const LAYOUT_DELAY_MS = 400;
+
+const VARIANTS = [
+  { name: "dark-390", colorScheme: "dark", viewport: { width: 390, height: 844 } },
+  { name: "light-390", colorScheme: "light", viewport: { width: 390, height: 844 } },
+  { name: "light-320", colorScheme: "light", viewport: { width: 320, height: 640 } },
+  { name: "dark-320", colorScheme: "dark", viewport: { width: 320, height: 640 } },
+] as const;
+
+type Variant = (typeof VARIANTS)[number];
+
+async function loadScenes(nameFilter: string) {
+  const fileNames = await readdir(SCENE_DIRECTORY);
+  const modules: { scenes: Scene[] }[] = await Promise.all(
+    fileNames.map((fileName) => import(path.join(SCENE_DIRECTORY, fileName))),
+  );
+  const scenes = modules.flatMap((module) => module.scenes).filter(({ name }) => name.includes(nameFilter));
+  if (scenes.length === 0) throw new Error(`No scene name contains "${nameFilter}"`);
+  return scenes;
+}
+
+function findVariant(variantName: string) {
+  const variant = VARIANTS.find(({ name }) => name === variantName);
+  if (!variant) throw new Error(`--variants takes ${VARIANTS.map(({ name }) => name).join()}, not "${variantName}"`);
+  return variant;
+}
+
+async function captureScene(browser: Browser, scene: Scene, variants: readonly Variant[]) {
+  const appPage = await createAppPage(browser);
+  const { page } = appPage;
+  const getImagePath = (suffix: string) => path.join(OUTPUT_DIRECTORY, `${scene.name}.${suffix}.png`);
+  try {
+    await rm(getImagePath("failure"), { force: true });
+    await scene.arrange(appPage);
+    for (const { name, colorScheme, viewport } of variants) {
+      await page.setViewportSize(viewport);
+      await page.emulateMedia({ colorScheme });
+      await scene.beforeCapture?.(appPage);
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await page.screenshot({ path: getImagePath(name) });
+    }
+    console.log(`Captured ${scene.name}`);
+  } catch (error) {
+    process.exitCode = 1;
+    console.error(`Failed ${scene.name}; the page is in ${getImagePath("failure")}\n`, error);
+    await page.screenshot({ path: getImagePath("failure") });
+  } finally {
+    for (const message of new Set(appPage.errorMessages)) console.error(`  Page error: ${message}`);
+    await page.unrouteAll({ behavior: "ignoreErrors" });
+    await page.close();
+  }
+}
+
+async function main() {
+  const { values, positionals } = parseArgs({ options: { variants: { type: "string" } }, allowPositionals: true });
+  const variants = values.variants?.split(",").map(findVariant) ?? VARIANTS;
+  const scenes = await loadScenes(positionals[0] ?? "");
+
+  const { browser, stop } = await startBrowserEnvironment();
+  try {
+    for (const scene of scenes) await captureScene(browser, scene, variants);
+  } finally {
+    await stop();
+  }
+}
+
+void main();
