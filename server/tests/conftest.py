@@ -10,6 +10,7 @@ from farpanel.models import Base
 from tests.support.api_client import ApiClient
 from tests.support.clock import FakeClock
 from tests.support.database import create_temporary_database
+from tests.support.device_view import DeviceView
 from tests.support.factory import Factory
 from tests.support.relay_events import WebhookClient
 from tests.support.scheduler import SynchronousScheduler
@@ -102,10 +103,26 @@ def non_member(factory):
 
 
 @pytest.fixture
+def unverified_user(factory):
+    return factory.create_account("Unverified", email="unverified@example.com", email_verified=False)
+
+
+@pytest.fixture
 def device(factory, owner):
     return factory.create_device(owner)
 
 
 @pytest.fixture
+def online_device(device, webhook):
+    webhook.post_report(device)
+    return device
+
+
+@pytest.fixture
 def shared_device(factory):
     return factory.create_device(None, "Test device")
+
+
+@pytest.fixture
+def view(owner, device):
+    return DeviceView(owner, device)

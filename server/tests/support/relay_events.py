@@ -31,6 +31,10 @@ class WebhookClient:
         """A second report at the same clock time is ignored as a duplicate: advance the clock between reports."""
         return self.post_events(build_report(device, measured_at or self.clock.now, **values))
 
+    def post_report_after(self, device, delay_seconds, **values):
+        self.clock.advance(seconds=delay_seconds)
+        return self.post_report(device, **values)
+
     def post_ack(self, device, command_id, status="done", **fields):
         return self.post_events(
             {"type": "ack", "serial": device.serial, "commandId": command_id, "status": status} | fields
