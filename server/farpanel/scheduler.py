@@ -17,7 +17,10 @@ from farpanel.runtime.jobs import (
 )
 from farpanel.runtime.logs import configure_logging
 from farpanel.runtime.steps import Scheduler, Step
+from farpanel.services.alarm_rules.shelving import resume_due_rules
+from farpanel.services.commands.deadlines import finish_due_commands
 from farpanel.services.context import ServiceContextFactory
+from farpanel.services.monitoring import steps as monitoring_steps
 from farpanel.services.notifications.leases import purge_old_notifications
 from farpanel.services.notifications.repeats import enqueue_due_repeats
 from farpanel.settings import Settings, load_settings
@@ -26,6 +29,13 @@ from farpanel.worker import JOBS
 logger = logging.getLogger(__name__)
 
 STEPS = (
+    Step(monitoring_steps.turn_on_due_ir_entries),
+    Step(resume_due_rules, interval_seconds=1),
+    Step(monitoring_steps.raise_due_rule_alarms, raises_alarms=True),
+    Step(monitoring_steps.raise_due_sensor_faults, interval_seconds=1, raises_alarms=True),
+    Step(monitoring_steps.mark_timed_out_devices_offline),
+    Step(monitoring_steps.raise_due_offline_alarms, raises_alarms=True),
+    Step(finish_due_commands),
     Step(enqueue_due_repeats, interval_seconds=1, raises_alarms=True),
     Step(purge_old_notifications, interval_seconds=60),
 )

@@ -17,7 +17,7 @@ from farpanel.services.monitoring.persistence import monitor_devices
 
 logger = logging.getLogger(__name__)
 
-# The rest waits for the next tick, so that a relay server outage does not delay the other steps.
+# The rest waits for the next tick, so that a relay server outage never keeps many devices locked for long.
 MAX_DEVICES_PER_STEP = 100
 
 
