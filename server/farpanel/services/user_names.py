@@ -10,6 +10,7 @@ from farpanel.models import User
 
 DELETED_USER_NAME = "deleted user"
 GUEST_NAME = "Guest"
+MAX_NAME_LENGTH = 40
 
 
 def format_guest_label(user_id: UUID) -> str:

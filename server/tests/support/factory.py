@@ -6,6 +6,7 @@ from farpanel.domain.enums import ConnectionType, PushPlatform, Role
 from farpanel.models import Membership, PushToken, User
 from farpanel.services.accounts.auth_tokens import add_auth_token
 from farpanel.services.devices.creation import add_device
+from tests.support.accounts import PASSWORD_HASH
 from tests.support.api_client import ApiClient
 
 
@@ -23,8 +24,9 @@ class Factory:
             context.session.commit()
 
     def create_account(self, display_name="User", **fields):
-        """Return a signed-in client of a verified account."""
-        defaults = {"email": f"user{next(self.sequence)}@example.com", "email_verified": True}
+        """Return a signed-in client of a verified account whose password is `PASSWORD`."""
+        email = f"user{next(self.sequence)}@example.com"
+        defaults = {"email": email, "email_verified": True, "password_hash": PASSWORD_HASH}
         with self.open_context() as context, self.app.app_context():
             user = User(display_name=display_name, created_at=context.get_now(), **(defaults | fields))
             token = encode_auth_token(add_auth_token(context, user))
@@ -32,7 +34,7 @@ class Factory:
         return ApiClient(self.app, token, user)
 
     def create_guest(self):
-        return self.create_account("Guest", email=None, email_verified=False)
+        return self.create_account("Guest", email=None, email_verified=False, password_hash=None)
 
     def create_device(self, owner, name="Cold room"):
         """Return a device that has never reported, with its channels. With `owner` None, it is the test device."""

@@ -7,6 +7,7 @@ from pydantic import Field, StrictBool, StringConstraints, computed_field
 from farpanel.api.schemas.base import ListSchema, RequestSchema, ResponseSchema
 from farpanel.api.schemas.fields import ExistingPassword, Name, NewPassword, SixDigitCode
 from farpanel.domain.enums import PushPlatform
+from farpanel.services.accounts.credentials import Credentials
 from farpanel.services.user_names import format_guest_label
 
 PushTokenText = Annotated[str, StringConstraints(min_length=1, max_length=1024, pattern=r"^[!-~]+$")]
@@ -38,6 +39,9 @@ class ReauthenticationRequest(RequestSchema):
 
     password: ExistingPassword | None = None
     code: SixDigitCode | None = None
+
+    def to_credentials(self) -> Credentials:
+        return Credentials(self.password, self.code)
 
 
 class ChangePasswordRequest(ReauthenticationRequest):

@@ -7,6 +7,8 @@ from typing import Annotated
 
 from pydantic import AfterValidator, AwareDatetime, BeforeValidator, EmailStr, Field, StringConstraints
 
+from farpanel.services.user_names import MAX_NAME_LENGTH
+
 MAX_NUMBER_MAGNITUDE = 1e9
 NO_CONTROL_CHARACTERS = r"^[^\x00-\x1f\x7f-\x9f\u2028\u2029]*$"
 
@@ -23,7 +25,9 @@ def _remove_separators(value: object) -> object:
 NORMALIZED_TEXT = BeforeValidator(_normalize_text)
 _WITHOUT_SEPARATORS = BeforeValidator(_remove_separators)
 
-Name = Annotated[str, StringConstraints(min_length=1, max_length=40, pattern=NO_CONTROL_CHARACTERS), NORMALIZED_TEXT]
+Name = Annotated[
+    str, StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH, pattern=NO_CONTROL_CHARACTERS), NORMALIZED_TEXT
+]
 EmailAddress = Annotated[EmailStr, NORMALIZED_TEXT, AfterValidator(str.lower)]
 NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=128)]
 ExistingPassword = Annotated[str, StringConstraints(min_length=1, max_length=128)]
