@@ -92,6 +92,10 @@ class UpdateChannelRequest(RequestSchema):
     confirm_rule_change: StrictBool = False
     """Must be true for a change that alters the meaning of the channel's alarm rules."""
 
+    def get_channel_fields(self) -> dict[str, object]:
+        fields = self.model_dump(exclude_unset=True, exclude={"confirm_rule_change"})
+        return {name: value for name, value in fields.items() if value is not None or name == "linked_ct_index"}
+
 
 class DeleteChannelQuery(RequestSchema):
     confirm_rule_change: bool = False
