@@ -4,6 +4,8 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from farpanel.api.application import create_api_application
 from farpanel.api.authentication import register_authentication
 from farpanel.api.context import register_context_factory
+from farpanel.api.live.connections import register_live_channel
+from farpanel.api.live.input_limit import limit_websocket_input
 from farpanel.domain.clock import Clock, get_utc_now
 from farpanel.gateways import Gateways
 from farpanel.services.context import ServiceContextFactory
@@ -12,8 +14,10 @@ from farpanel.settings import Settings
 
 def create_app(settings: Settings, gateways: Gateways, clock: Clock = get_utc_now) -> Flask:
     app = create_api_application()
-    register_context_factory(app, ServiceContextFactory(settings, gateways, clock))
+    context_factory = ServiceContextFactory(settings, gateways, clock)
+    register_context_factory(app, context_factory)
     register_authentication(app, settings.secret_key.get_secret_value())
+    register_live_channel(app, context_factory)
     proxy_count = settings.trusted_proxy_count
-    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    app.wsgi_app = ProxyFix(limit_websocket_input(app.wsgi_app), x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
     return app

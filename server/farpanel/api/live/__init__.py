@@ -1,0 +1,1 @@
+"""The live channel, which forwards PostgreSQL notifications to Socket.IO clients."""
