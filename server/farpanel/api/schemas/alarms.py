@@ -25,14 +25,12 @@ class SaveAlarmNoteRequest(RequestSchema):
     """Empty text removes the note."""
 
 
-class AlarmResponse(ResponseSchema):
+class AlarmRecordResponse(ResponseSchema):
     id: UUID
     kind: AlarmKind
     rule_id: UUID | None
     """Null for a built-in alarm, and after the rule is deleted."""
     device_id: UUID
-    device_name: str
-    channel: ChannelSummaryResponse | None
     condition: AlarmCondition | None
     threshold: float | None
     unit: str
@@ -42,11 +40,16 @@ class AlarmResponse(ResponseSchema):
     peak_value: float | None
     cleared_at: datetime | None
     clear_reason: AlarmClearReason | None
-    cleared_by_name: str | None
     ack_at: datetime | None
     ack_by: UUID | None
-    ack_by_name: str | None
     note: str | None
+
+
+class AlarmResponse(AlarmRecordResponse):
+    device_name: str
+    channel: ChannelSummaryResponse | None
+    cleared_by_name: str | None
+    ack_by_name: str | None
 
 
 class AlarmListResponse(ListSchema[AlarmResponse]):
