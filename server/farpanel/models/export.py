@@ -34,6 +34,6 @@ class Export(Base):
     # The earliest time at which the cleanup of an expired or orphaned export is enqueued.
     next_cleanup_at: Mapped[datetime]
 
-    @property
-    def file_key(self) -> str:
-        return f"exports/{self.id}.csv"
+
+def get_file_key(export_id: UUID) -> str:
+    return f"exports/{export_id}.csv"
