@@ -25,6 +25,7 @@ export interface RaisedSurfaceProps {
   readonly checked?: boolean;
   readonly selected?: boolean;
   readonly minHeight?: number;
+  readonly verticalAlign?: "center" | "top";
   readonly style?: StyleProp<ViewStyle>;
   readonly children: (contentColor: string) => ReactNode;
 }
@@ -42,6 +43,7 @@ export function RaisedSurface({
   checked,
   selected,
   minHeight = MIN_TOUCH_SIZE + RAISED_EDGE_HEIGHT,
+  verticalAlign = "center",
   style,
   children,
 }: RaisedSurfaceProps) {
@@ -51,6 +53,7 @@ export function RaisedSurface({
   const [contentSize, handleContentLayout] = useLayoutSize();
   const { face, edge, content } = RAISED_COLOR_NAMES[variant];
   const requiredHeight = Math.max(minHeight, (contentSize?.height ?? 0) + RAISED_EDGE_HEIGHT);
+  const height = frameSize?.height ?? requiredHeight;
   const contentWidth = compact || !frameSize ? maxContentWidth : frameSize.width;
 
   return (
@@ -71,7 +74,7 @@ export function RaisedSurface({
         <AwesomeButton
           stretch={!frameSize}
           width={frameSize?.width}
-          height={frameSize?.height ?? requiredHeight}
+          height={height}
           animateSize={false}
           buttonStyle={BUTTON_TIMING}
           raiseLevel={RAISED_EDGE_HEIGHT}
@@ -92,7 +95,13 @@ export function RaisedSurface({
             "aria-selected": selected,
           }}
         >
-          <View style={[styles.contentBounds, { width: contentWidth }]}>
+          <View
+            style={[
+              styles.contentBounds,
+              { width: contentWidth },
+              verticalAlign === "top" && { height: height - RAISED_EDGE_HEIGHT },
+            ]}
+          >
             <View onLayout={handleContentLayout} style={compact && styles.compactContent}>
               {children(disabled ? colors.secondaryText : colors[content])}
             </View>
