@@ -1,7 +1,6 @@
 import { type MutationKey, useMutation, useMutationState } from "@tanstack/react-query";
 
 import type { Channel, Command } from "../../protocol/api/types";
-import type { Services } from "../services/createServices";
 import { useServices } from "../services/ServicesProvider";
 import type { CommandFailure, CommandOutcome } from "./CommandOutcome";
 import { sendCommand } from "./sendCommand";
@@ -38,7 +37,8 @@ export function useSendChannelCommand(
   const mutationKey = getMutationKey(channel.id);
   const { mutate } = useMutation({
     mutationKey,
-    mutationFn: (value: number) => sendChannelCommand(services, channel, value),
+    mutationFn: (value: number) =>
+      sendCommand(services, channel.deviceId, { type: getCommandType(channel), channelId: channel.id, value }),
     onSuccess: (outcome) => onOutcome(outcome),
     gcTime: Infinity,
   });
@@ -53,12 +53,4 @@ export function useSendChannelCommand(
 
 function getMutationKey(channelId: string): MutationKey {
   return ["channelCommand", channelId];
-}
-
-async function sendChannelCommand(services: Services, channel: Channel, value: number): Promise<CommandOutcome> {
-  const type = getCommandType(channel);
-  const outcome = await sendCommand(services, channel.deviceId, { type, channelId: channel.id, value });
-  // State follows reports only. Without this wait, a control would show its old value between the ack and the report.
-  if (outcome.status === "done" && type !== "irSend") await waitForReportedValue(services.queryClient, channel, value);
-  return outcome;
 }
