@@ -24,6 +24,7 @@ class HistoryEntryResponse(ResponseSchema):
     created_at: datetime
     type: HistoryEntryType
     user_id: UUID | None
+    """Always null on the test device."""
     user_name: str | None
     """Null if no user caused the entry."""
     target_user_name: str | None
@@ -31,7 +32,7 @@ class HistoryEntryResponse(ResponseSchema):
     channel: ChannelSummaryResponse | None
     """The channel with its current name and texts."""
     command: CommandResponse | None
-    """Set for `command` and `lateAck`."""
+    """Set for `command` and `lateAck`. On the test device, its `userId` is the nil UUID."""
     details: HistoryDetails
 
 
