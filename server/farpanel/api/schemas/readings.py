@@ -16,7 +16,10 @@ class TimeRangeRequest(RequestSchema):
 
 class ReadingQuery(TimeRangeRequest):
     interval_sec: int | None = Field(default=None, ge=300, le=31 * 86_400, multiple_of=300)
-    """The length of each item's interval, counted from `from`. Defaults to the shortest that gives at most 300."""
+    """The length of each item's interval, counted from `from` rounded down to five minutes.
+
+    A range can have at most 10,000 intervals. Defaults to the shortest length that gives at most 300.
+    """
 
 
 class ReadingStatisticsResponse(ResponseSchema):
@@ -32,7 +35,7 @@ class ReadingResponse(ReadingStatisticsResponse):
 
 
 class ReadingListResponse(ListSchema[ReadingResponse]):
-    """Oldest first. An interval without readings has no item."""
+    """Oldest first. An interval without readings has no item, and one in which the unit changed has one per unit."""
 
     interval_sec: int
     summary: ReadingStatisticsResponse | None
