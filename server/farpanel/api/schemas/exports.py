@@ -9,6 +9,8 @@ from farpanel.domain.enums import ExportKind, ExportStatus
 
 
 class CreateExportRequest(TimeRangeRequest):
+    """The range is at most 1,830 days. An account can have 5 unfinished exports, and create 100 in 24 hours."""
+
     kind: ExportKind
     time_zone: str = Field(max_length=64)
     """The IANA time zone in which the file shows its times."""

@@ -1,0 +1,62 @@
+"""CSV that a spreadsheet opens correctly."""
+
+import csv
+import io
+from collections.abc import Iterable, Iterator, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Literal, NamedTuple
+from zoneinfo import ZoneInfo
+
+from sqlalchemy.orm import Session
+
+from farpanel.domain.readings import TimeRange
+from farpanel.models import Device
+
+CONTENT_TYPE = "text/csv; charset=utf-8"
+FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
+
+CsvRow = Sequence[str | float | None]
+
+
+@dataclass(frozen=True)
+class TableSource:
+    session: Session
+    device: Device
+    time_range: TimeRange
+    time_zone: ZoneInfo
+
+
+class RowBatch(NamedTuple):
+    rows: list[CsvRow]
+    # The table is complete up to this time.
+    end_time: datetime
+
+
+class CsvTable(NamedTuple):
+    """Each batch comes from its own queries, so the consumer can commit between batches."""
+
+    header: CsvRow
+    batches: Iterator[RowBatch]
+
+
+def encode_rows(rows: Iterable[CsvRow]) -> bytes:
+    buffer = io.StringIO()
+    # Quoted text stays in one cell when a spreadsheet also splits at semicolons or tabs.
+    csv.writer(buffer, quoting=csv.QUOTE_NONNUMERIC).writerows(map(_escape_formulas, rows))
+    return buffer.getvalue().encode()
+
+
+def format_local_time(
+    time: datetime | None, time_zone: ZoneInfo, precision: Literal["minutes", "seconds"] = "seconds"
+) -> str | None:
+    """Include the UTC offset, which distinguishes the repeated hour when clocks go back."""
+    return time.astimezone(time_zone).isoformat(" ", precision) if time else None
+
+
+def convert_to_minutes(seconds: float | None) -> float | None:
+    return None if seconds is None else round(seconds / 60, 2)
+
+
+def _escape_formulas(row: CsvRow) -> CsvRow:
+    return [f"'{cell}" if isinstance(cell, str) and cell.startswith(FORMULA_PREFIXES) else cell for cell in row]
