@@ -17,12 +17,15 @@ from farpanel.runtime.jobs import (
 )
 from farpanel.runtime.logs import configure_logging
 from farpanel.runtime.steps import Scheduler, Step
+from farpanel.services.accounts.purging import purge_expired_account_rows
 from farpanel.services.alarm_rules.shelving import resume_due_rules
 from farpanel.services.commands.deadlines import finish_due_commands
 from farpanel.services.context import ServiceContextFactory
+from farpanel.services.history.trimming import trim_test_device_history
 from farpanel.services.monitoring import steps as monitoring_steps
 from farpanel.services.notifications.leases import purge_old_notifications
 from farpanel.services.notifications.repeats import enqueue_due_repeats
+from farpanel.services.readings.maintenance import purge_readings, roll_up_readings
 from farpanel.settings import Settings, load_settings
 from farpanel.worker import JOBS
 
@@ -38,6 +41,10 @@ STEPS = (
     Step(finish_due_commands),
     Step(enqueue_due_repeats, interval_seconds=1, raises_alarms=True),
     Step(purge_old_notifications, interval_seconds=60),
+    Step(purge_expired_account_rows, interval_seconds=60),
+    Step(trim_test_device_history, interval_seconds=1),
+    Step(roll_up_readings, interval_seconds=60),
+    Step(purge_readings, interval_seconds=60),
 )
 
 
