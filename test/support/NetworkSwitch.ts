@@ -24,6 +24,11 @@ export class NetworkSwitch {
     this.sockets.forEach((socket) => socket.destroy());
   }
 
+  /** Stops forwarding on the open connections without closing them, like a lost signal. */
+  stallConnections() {
+    this.sockets.forEach((socket) => socket.unpipe());
+  }
+
   reconnect() {
     this.isConnected = true;
   }

@@ -1,0 +1,71 @@
+import type { QueryKey } from "@tanstack/react-query";
+
+import { createQueryClient } from "../../../src/app/query/createQueryClient";
+import { OfflineCache, SAVE_DELAY_MS } from "../../../src/app/query/OfflineCache";
+import { queryKeys } from "../../../src/app/query/queryKeys";
+import { buildDevice } from "../../support/factories";
+import { MemoryStorage } from "../../support/MemoryStorage";
+
+const UPDATED_AT = 1_799_418_720_000;
+
+jest.useFakeTimers();
+
+async function startCache(storage: MemoryStorage, userId = "user-1") {
+  const crashReporter = { recordError: jest.fn() };
+  const queryClient = createQueryClient(crashReporter);
+  const offlineCache = new OfflineCache(queryClient, storage, crashReporter);
+  await offlineCache.start(userId);
+  return { queryClient, offlineCache };
+}
+
+async function saveQuery(queryKey: QueryKey, data: unknown) {
+  const storage = new MemoryStorage();
+  const { queryClient } = await startCache(storage);
+  queryClient.setQueryData(queryKey, data, { updatedAt: UPDATED_AT });
+  jest.advanceTimersByTime(SAVE_DELAY_MS);
+  return storage;
+}
+
+it("restores data with the time at which it arrived", async () => {
+  const storage = await saveQuery(queryKeys.devices, [buildDevice()]);
+
+  const { queryClient } = await startCache(storage);
+
+  expect(queryClient.getQueryState(queryKeys.devices)).toMatchObject({
+    data: [buildDevice()],
+    dataUpdatedAt: UPDATED_AT,
+  });
+});
+
+it("restores nothing for another user", async () => {
+  const storage = await saveQuery(queryKeys.devices, [buildDevice()]);
+
+  const { queryClient } = await startCache(storage, "user-2");
+
+  expect(queryClient.getQueryData(queryKeys.devices)).toBeUndefined();
+});
+
+it("restores only the first page of a paged list", async () => {
+  const storage = await saveQuery(queryKeys.alarms, { pages: ["first", "second"], pageParams: [null, "cursor"] });
+
+  const { queryClient } = await startCache(storage);
+
+  expect(queryClient.getQueryData(queryKeys.alarms)).toEqual({ pages: ["first"], pageParams: [null] });
+});
+
+it("does not store a command", async () => {
+  const storage = await saveQuery(queryKeys.command("command-1"), { ssid: "Packhouse" });
+
+  expect([...storage.items.values()].join()).not.toContain("Packhouse");
+});
+
+it("cancels a scheduled save when it is cleared", async () => {
+  const storage = new MemoryStorage();
+  const { queryClient, offlineCache } = await startCache(storage);
+  queryClient.setQueryData(queryKeys.devices, [buildDevice()]);
+
+  await offlineCache.clear();
+  jest.advanceTimersByTime(SAVE_DELAY_MS);
+
+  expect(storage.items.size).toBe(0);
+});
