@@ -1,6 +1,69 @@
-import { ThemedText } from "../../components/ThemedText";
+import { getAvailability } from "../../../app/dashboard/availability";
+import { useDevice } from "../../../app/devices/deviceQueries";
+import { getErrorMessage } from "../../../app/errors/errorMessages";
+import { useDeviceConnection } from "../../../app/live/useConnection";
+import { useDeviceSparklines } from "../../../app/trends/sparklineQueries";
+import { Banner } from "../../components/Banner";
+import { ErrorMessage } from "../../components/ErrorMessage";
+import { ScrollContainer } from "../../components/ScrollContainer";
+import { SectionHeader } from "../../components/SectionHeader";
 import type { DeviceTabProps } from "../../navigation/routes";
+import { ActiveAlarmBanner } from "./ActiveAlarmBanner";
+import { AnalogOutputGroup, INPUT_KINDS, InputGroup, RelayGroup, SENSOR_KINDS } from "./channelGroups";
+import { ControllerBanner } from "./ControllerBanner";
+import { ControlsOfflineBanner } from "./ControlsOfflineBanner";
+import { DashboardSkeleton } from "./DashboardSkeleton";
+import { DeviceOfflineBanner } from "./DeviceOfflineBanner";
+import { IrRemoteSection } from "./IrRemoteSection";
+import { UpdatingBanner } from "./UpdatingBanner";
 
-export function DashboardScreen({ route }: DeviceTabProps<"Dashboard">) {
-  return <ThemedText>{route.name} screen</ThemedText>;
+export function DashboardScreen({ deviceId }: Pick<DeviceTabProps<"Dashboard">, "deviceId">) {
+  const deviceQuery = useDevice(deviceId);
+  const sparklineQuery = useDeviceSparklines(deviceId);
+  const connection = useDeviceConnection(deviceId);
+  const { data: device, error, refetch } = deviceQuery;
+
+  if (!device) {
+    return (
+      <ScrollContainer>
+        {error ? (
+          <ErrorMessage
+            title="Couldn’t load this device"
+            message={getErrorMessage(error)}
+            onRetry={() => void refetch()}
+          />
+        ) : (
+          <DashboardSkeleton />
+        )}
+      </ScrollContainer>
+    );
+  }
+
+  const availability = getAvailability(connection);
+  const groupProps = { channels: device.channels, availability };
+  return (
+    <ScrollContainer onRefresh={() => Promise.all([refetch(), sparklineQuery.refetch()])}>
+      <ControlsOfflineBanner lastUpdatedAt={connection.lastUpdatedAt} />
+      {!device.online && availability !== "phoneOffline" && <DeviceOfflineBanner device={device} />}
+      {device.activeAlarmCount > 0 && <ActiveAlarmBanner device={device} />}
+      {device.isShared && (
+        <Banner icon="public" message="Everyone shares this test device, so another person may override you." />
+      )}
+      {/* One replaces the other, so that the tiles do not move at the moment when they start to accept taps. */}
+      {availability === "updating" ? (
+        <UpdatingBanner deviceQuery={deviceQuery} />
+      ) : (
+        <ControllerBanner device={device} />
+      )}
+      <SectionHeader title="Outputs" />
+      <RelayGroup {...groupProps} />
+      <SectionHeader title="Analog out" />
+      <AnalogOutputGroup {...groupProps} />
+      <IrRemoteSection device={device} availability={availability} />
+      <SectionHeader title="Inputs" />
+      <InputGroup {...groupProps} kinds={INPUT_KINDS} barsByChannelId={sparklineQuery.data} />
+      <SectionHeader title="Sensors" />
+      <InputGroup {...groupProps} kinds={SENSOR_KINDS} barsByChannelId={sparklineQuery.data} />
+    </ScrollContainer>
+  );
 }

@@ -1,0 +1,11 @@
+import type { Alarm } from "../../protocol/api/types";
+import { appendUnit, formatNumber } from "../format/numbers";
+
+/** "Room temp above 8 °C", "Door: Open" or "Device offline". */
+export function formatAlarmTitle({ kind, channel, condition, threshold, unit }: Alarm): string {
+  if (kind === "deviceOffline") return "Device offline";
+  const { name = "Deleted channel", onText = "On", offText = "Off" } = channel ?? {};
+  if (kind === "sensorFault") return `${name} has no reading`;
+  if (threshold === null) return `${name}: ${condition === "on" ? onText : offText}`;
+  return `${name} ${condition} ${appendUnit(formatNumber(threshold), unit)}`;
+}

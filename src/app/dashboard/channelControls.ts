@@ -1,0 +1,24 @@
+import type { Channel } from "../../protocol/api/types";
+import { formatChannelNumber } from "../format/channelValues";
+import { appendUnit } from "../format/numbers";
+
+export type SwitchDirection = "on" | "off";
+
+export const SWITCH_VALUES: Record<SwitchDirection, number> = { on: 1, off: 0 };
+
+export function hasUsableIrCode({ irCodes }: Channel, direction: SwitchDirection): boolean {
+  return irCodes.some(({ slot }) => slot === direction || slot === "toggle");
+}
+
+/** "0.52 A". Null with no linked CT or an unreadable one. */
+export function formatLinkedCurrent({ state }: Channel): string | null {
+  if (state.linkedCurrent === null) return null;
+  return appendUnit(formatChannelNumber({ kind: "ct" }, state.linkedCurrent), "A");
+}
+
+/** What the detected state of an IR entry is based on, or why there is none. */
+export function formatIrStateSource(channel: Channel): string {
+  if (channel.linkedCtIndex === null) return "no sensor linked";
+  const current = formatLinkedCurrent(channel);
+  return current === null ? "no sensor reading" : `drawing ${current}`;
+}

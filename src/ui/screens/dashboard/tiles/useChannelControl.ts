@@ -1,0 +1,34 @@
+import type { CommandOutcome } from "../../../../app/commands/CommandOutcome";
+import { formatFailureMessage, formatFailureTitle } from "../../../../app/commands/commandMessages";
+import {
+  type ChannelCommandState,
+  getCommandType,
+  useChannelCommandState,
+  useSendChannelCommand,
+} from "../../../../app/commands/useChannelCommand";
+import type { Channel } from "../../../../protocol/api/types";
+import { showToast } from "../../../components/showToast";
+
+interface ChannelControl extends ChannelCommandState {
+  readonly sendValue: (value: number) => void;
+}
+
+export function useChannelControl(channel: Channel): ChannelControl {
+  const state = useChannelCommandState(channel.id);
+  const sendValue = useSendChannelCommand(channel, (outcome) => showOutcomeToast(channel, outcome));
+  return { ...state, sendValue };
+}
+
+function showOutcomeToast(channel: Channel, outcome: CommandOutcome): void {
+  if (outcome.status !== "done") {
+    showToast({
+      title: formatFailureTitle(channel.name, outcome),
+      message: formatFailureMessage(getCommandType(channel), outcome),
+      tone: "danger",
+      icon: outcome.status === "timeout" ? "timer_off" : "error",
+    });
+  } else if (outcome.command.skipReason) {
+    const stateText = outcome.command.skipReason === "alreadyOn" ? "on" : "off";
+    showToast({ title: `${channel.name} is already ${stateText}`, message: "No signal was sent." });
+  }
+}

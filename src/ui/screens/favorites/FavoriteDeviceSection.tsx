@@ -1,0 +1,49 @@
+import { StyleSheet, View } from "react-native";
+
+import { getAvailability } from "../../../app/dashboard/availability";
+import { useDevice } from "../../../app/devices/deviceQueries";
+import { useDeviceSummary } from "../../../app/devices/useDeviceSummary";
+import type { FavoriteChannel } from "../../../app/favorites/favoriteQueries";
+import { useDeviceConnection } from "../../../app/live/useConnection";
+import type { BarsByChannelId } from "../../../app/trends/sparklineQueries";
+import { hasErrorCode } from "../../../protocol/api/ApiError";
+import { SkeletonList } from "../../components/SkeletonList";
+import { SPACING } from "../../theme/metrics";
+import { AnalogOutputGroup, InputGroup, IrEntryGroup, RelayGroup, SENSOR_KINDS } from "../dashboard/channelGroups";
+import { UpdatingBanner } from "../dashboard/UpdatingBanner";
+import { FavoriteDeviceHeader } from "./FavoriteDeviceHeader";
+
+// Tiles with a chart come first, so that tiles of one height share a row.
+const READ_ONLY_KINDS = [...SENSOR_KINDS, "adc", "voltIn"] as const;
+
+interface FavoriteDeviceSectionProps {
+  readonly deviceId: string;
+  readonly favorites: readonly FavoriteChannel[];
+  readonly barsByChannelId: BarsByChannelId | undefined;
+}
+
+export function FavoriteDeviceSection({ deviceId, favorites, barsByChannelId }: FavoriteDeviceSectionProps) {
+  const deviceQuery = useDevice(deviceId);
+  const summary = useDeviceSummary(deviceId);
+  const availability = getAvailability(useDeviceConnection(deviceId));
+  const { data: device, error } = deviceQuery;
+  if (hasErrorCode(error, "notFound")) return null;
+
+  const channels = device?.channels.filter(({ id }) => favorites.some(({ channelId }) => channelId === id)) ?? [];
+  const groupProps = { channels, availability };
+  return (
+    <View style={styles.section}>
+      {summary && <FavoriteDeviceHeader device={summary} />}
+      {!device && !error && <SkeletonList variant="cards" count={1} />}
+      {error && (!device || availability === "updating") && <UpdatingBanner deviceQuery={deviceQuery} />}
+      <RelayGroup {...groupProps} />
+      <AnalogOutputGroup {...groupProps} />
+      <IrEntryGroup {...groupProps} canLearnCodes={!device?.isShared} />
+      <InputGroup {...groupProps} kinds={READ_ONLY_KINDS} barsByChannelId={barsByChannelId} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.gap, marginBottom: SPACING.gap },
+});
