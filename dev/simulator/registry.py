@@ -19,8 +19,8 @@ class ModuleRegistry:
         self._publish_events = publish_events
         self._stop_event = threading.Event()
 
-    def add_module(self, definition: ModuleDefinition) -> SimulatedModule:
-        module = SimulatedModule(definition, self._publish_events, datetime.now(UTC))
+    def add_module(self, definition: ModuleDefinition, now: datetime | None = None) -> SimulatedModule:
+        module = SimulatedModule(definition, self._publish_events, now or datetime.now(UTC))
         with self.lock:
             self.modules[definition.serial] = module
         return module

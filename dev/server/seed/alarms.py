@@ -8,13 +8,12 @@ from dev.server.seed.definitions import AlarmDefinition, OutageDefinition
 from dev.server.seed.devices import SETUP_DURATION
 from dev.server.seed.excursions import get_trigger_value
 from dev.server.seed.site_context import SiteContext
+from farpanel.domain.alarms import BUILT_IN_REPEAT_MINUTES, OFFLINE_ALARM_DELAY
 from farpanel.domain.enums import AlarmClearReason, AlarmKind
 from farpanel.domain.history import HistoryDetails, HistoryEntryType
 from farpanel.models import Alarm, AlarmRule
 
 ACKNOWLEDGE_DELAY = timedelta(minutes=2)
-OFFLINE_ALARM_HOLD = timedelta(minutes=5)
-OFFLINE_ALARM_REPEAT_MINUTES = 30
 
 
 def seed_rules(site: SiteContext) -> None:
@@ -48,11 +47,11 @@ def seed_outages(site: SiteContext) -> None:
         site.record_event(HistoryEntryType.DEVICE_OFFLINE, started_at)
         if outage.duration is None:
             site.device.online = False
-            site.device.last_seen = started_at
+            site.device.last_seen = site.device.outage_started_at = started_at
         else:
             details = HistoryDetails(duration_sec=outage.duration.seconds)
             site.record_event(HistoryEntryType.DEVICE_ONLINE, started_at + outage.duration, details=details)
-        if (outage.duration or outage.age) > OFFLINE_ALARM_HOLD:
+        if (outage.duration or outage.age) > OFFLINE_ALARM_DELAY:
             _add_offline_alarm(site, outage)
 
 
@@ -75,10 +74,10 @@ def _create_rule_alarm(rule: AlarmRule, unit: str, definition: AlarmDefinition) 
 
 def _add_offline_alarm(site: SiteContext, outage: OutageDefinition) -> None:
     alarm = Alarm(
-        kind=AlarmKind.DEVICE_OFFLINE, hold_sec=OFFLINE_ALARM_HOLD.seconds, repeat_min=OFFLINE_ALARM_REPEAT_MINUTES
+        kind=AlarmKind.DEVICE_OFFLINE, hold_sec=OFFLINE_ALARM_DELAY.seconds, repeat_min=BUILT_IN_REPEAT_MINUTES
     )
-    duration = outage.duration - OFFLINE_ALARM_HOLD if outage.duration else None
-    definition = AlarmDefinition(outage.age - OFFLINE_ALARM_HOLD, duration, acknowledged_by=OPERATOR, note=outage.note)
+    duration = outage.duration - OFFLINE_ALARM_DELAY if outage.duration else None
+    definition = AlarmDefinition(outage.age - OFFLINE_ALARM_DELAY, duration, acknowledged_by=OPERATOR, note=outage.note)
     _add_alarm(site, alarm, definition)
 
 

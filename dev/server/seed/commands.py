@@ -6,12 +6,12 @@ from uuid import uuid4
 
 from dev.server.seed.definitions import RECORD_DAY_COUNT, CommandDefinition
 from dev.server.seed.site_context import SiteContext
+from farpanel.domain.commands import compute_deadline
 from farpanel.domain.enums import ChannelKind, CommandStatus, CommandType
 from farpanel.domain.history import HistoryEntryType
 from farpanel.models import Command
 from farpanel.services.history.recording import record_history_entry
 
-COMMAND_TIMEOUT = timedelta(seconds=10)
 ACK_DELAY = timedelta(milliseconds=400)
 MAX_REPEAT_JITTER_MINUTES = 15
 COMMAND_TYPES = {
@@ -56,18 +56,20 @@ def _list_ages(definition: CommandDefinition) -> list[timedelta]:
 
 def _create_command(site: SiteContext, definition: CommandDefinition, created_at: datetime) -> Command:
     channel = site.channels[definition.channel]
+    command_type = COMMAND_TYPES[channel.kind]
+    expires_at = compute_deadline(command_type, created_at)
     return Command(
         id=uuid4(),
         device_id=site.device.id,
         channel_id=channel.id,
         user_id=definition.account.id,
-        type=COMMAND_TYPES[channel.kind],
+        type=command_type,
         value=definition.value,
         status=definition.status,
         skip_reason=definition.skip_reason,
         error=definition.error,
         created_at=created_at,
-        expires_at=created_at + COMMAND_TIMEOUT,
+        expires_at=expires_at,
         sent_at=None if definition.skip_reason else created_at,
-        done_at=created_at + (COMMAND_TIMEOUT if definition.status is CommandStatus.TIMEOUT else ACK_DELAY),
+        done_at=expires_at if definition.status is CommandStatus.TIMEOUT else created_at + ACK_DELAY,
     )

@@ -13,9 +13,10 @@ from farpanel.domain.readings import READING_INTERVAL
 from farpanel.models import Command
 from farpanel.services.readings.recording import record_readings
 
-# Two reports per reading give it a minimum and a maximum.
-REPORT_INTERVAL_SECONDS = READING_INTERVAL.seconds // 2
 RECORD_SECONDS = RECORD_DAY_COUNT * 24 * 3600
+# Short chart ranges show single readings, which need several reports to span a range. Older ones get one report.
+RECENT_SECONDS = 24 * 3600
+RECENT_REPORT_INTERVAL_SECONDS = 60
 
 
 def seed_measurements(site: SiteContext, commands: list[Command]) -> None:
@@ -36,7 +37,8 @@ def seed_measurements(site: SiteContext, commands: list[Command]) -> None:
 
 def _list_timestamps(site: SiteContext, excursions: list[Excursion]) -> list[float]:
     now = site.now.timestamp()
-    timestamps = {now - age for age in range(0, RECORD_SECONDS, REPORT_INTERVAL_SECONDS)}
+    timestamps = {now - age for age in range(0, RECORD_SECONDS, READING_INTERVAL.seconds)}
+    timestamps |= {now - age for age in range(0, RECENT_SECONDS, RECENT_REPORT_INTERVAL_SECONDS)}
     timestamps |= {point.timestamp for excursion in excursions for point in excursion.points if point.timestamp < now}
     for outage in site.definition.outages:
         start = now - outage.age.total_seconds()

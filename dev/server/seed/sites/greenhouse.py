@@ -35,7 +35,7 @@ GREENHOUSE = SiteDefinition(
     module=GREENHOUSE_MODULE,
     ssid="Nursery",
     channels={
-        RELAY_1: {"name": "Vent fan", "on_text": "Running", "off_text": "Stopped"},
+        RELAY_1: {"name": "Vent fan", "on_text": "Running", "off_text": "Stopped", "linked_ct_index": 0},
         RELAY_2: {"name": "Irrigation", "on_text": "Watering", "off_text": "Closed"},
         RELAY_3: {"name": "Heater", "on_text": "Heating", "off_text": "Idle"},
         DAC_1: {"name": "Roof vent"},
