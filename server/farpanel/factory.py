@@ -1,6 +1,7 @@
 from flask import Flask
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from farpanel import cli
 from farpanel.api.application import create_api_application
 from farpanel.api.authentication import register_authentication
 from farpanel.api.context import register_context_factory
@@ -18,6 +19,7 @@ def create_app(settings: Settings, gateways: Gateways, clock: Clock = get_utc_no
     register_context_factory(app, context_factory)
     register_authentication(app, settings.secret_key.get_secret_value())
     register_live_channel(app, context_factory)
+    app.register_blueprint(cli.blueprint)
     proxy_count = settings.trusted_proxy_count
     app.wsgi_app = ProxyFix(limit_websocket_input(app.wsgi_app), x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
     return app
