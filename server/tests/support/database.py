@@ -4,6 +4,7 @@ from uuid import uuid4
 
 from sqlalchemy import make_url, text
 
+from farpanel.models import Base
 from farpanel.models.engine import create_database_engine
 
 DEFAULT_DATABASE_URL = "postgresql://postgres@localhost:5432/farpanel_dev"
@@ -22,3 +23,9 @@ def create_temporary_database():
         finally:
             connection.execute(text(f"DROP DATABASE {database_name} WITH (FORCE)"))
     engine.dispose()
+
+
+def dump_database(engine):
+    """Return every row of every table as text."""
+    with engine.connect() as connection:
+        return repr([tuple(row) for table in Base.metadata.sorted_tables for row in connection.execute(table.select())])

@@ -1,0 +1,150 @@
+import json
+import re
+from pathlib import Path
+from typing import NamedTuple
+
+import pytest
+
+from farpanel.api.blueprint import API_PREFIX
+from tests.support.accounts import PASSWORD
+from tests.support.route_scenario import EXPORT, IR_CODE, PAIRING_CODE, RULE, SET_COMMAND, TIME_RANGE, RouteScenario
+
+OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
+
+OK = "2xx"
+CALLERS = ("anonymous", "guest", "non-member", "operator", "owner")
+EVERYONE = (OK, OK, OK, OK, OK)
+ANY_TOKEN = (401, OK, OK, OK, OK)
+ACCOUNTS = (401, 403, OK, OK, OK)
+MEMBERS = (401, 404, 404, OK, OK)
+MEMBER_ACCOUNTS = (401, 403, 404, OK, OK)
+OWNER = (401, 404, 404, 403, OK)
+
+
+class Row(NamedTuple):
+    route: str
+    # In the order of `CALLERS`.
+    expected_statuses: tuple
+    fields: dict | None = None
+
+
+ROWS = [
+    Row("GET /health", EVERYONE),
+    Row("POST /relay-server/events", (401, 401, 401, 401, 401), {"events": []}),
+    Row("POST /auth/guest", EVERYONE),
+    Row("POST /auth/sign-up", EVERYONE, {"email": "{unused_id}@example.com", "password": PASSWORD, "displayName": "N"}),
+    Row("POST /auth/sign-in", EVERYONE, {"email": "{email}", "password": PASSWORD}),
+    Row("POST /auth/request-code", EVERYONE, {"email": "{email}"}),
+    Row("POST /auth/verify-code", EVERYONE, {"email": "{email}", "code": "{code}"}),
+    Row("POST /auth/sign-out", ANY_TOKEN),
+    Row("GET /me", ANY_TOKEN),
+    Row("PATCH /me", ACCOUNTS, {"displayName": "Night shift"}),
+    Row("DELETE /me", (401, 403, OK, OK, 409), {"password": PASSWORD}),
+    Row("PUT /me/password", ACCOUNTS, {"password": PASSWORD, "newPassword": "replacement-password"}),
+    Row("POST /me/email-confirmation", ACCOUNTS, {"code": "{code}"}),
+    Row("GET /me/owned-devices", ACCOUNTS),
+    Row("POST /me/push-tokens", ACCOUNTS, {"token": "first-phone", "platform": "ios"}),
+    Row("DELETE /me/push-tokens", ACCOUNTS, {"token": "{push_token}"}),
+    Row("POST /me/test-notification", ACCOUNTS, {"token": "{push_token}"}),
+    Row("GET /me/favorites", ACCOUNTS),
+    Row("GET /me/favorites/sparklines", ACCOUNTS),
+    Row("PUT /me/favorites/{relay_channel_id}", MEMBER_ACCOUNTS),
+    Row("DELETE /me/favorites/{relay_channel_id}", MEMBER_ACCOUNTS),
+    Row("GET /devices", ANY_TOKEN),
+    Row("POST /devices", ACCOUNTS, {"serial": "{unclaimed_serial}", "pairingCode": PAIRING_CODE}),
+    Row("GET /devices/{device_id}", MEMBERS),
+    Row("PATCH /devices/{device_id}", OWNER, {"name": "Freezer"}),
+    Row("DELETE /devices/{device_id}", OWNER),
+    Row("GET /devices/{device_id}/members", OWNER),
+    Row("PATCH /devices/{device_id}/members/{member_id}", OWNER, {"role": "owner", "password": PASSWORD}),
+    Row("DELETE /devices/{device_id}/members/{member_id}", OWNER),
+    Row("GET /devices/{device_id}/invitations", OWNER),
+    Row("POST /devices/{device_id}/invitations", OWNER, {"email": "invited@example.com"}),
+    Row("GET /invitations", ACCOUNTS),
+    # None of the callers is the recipient.
+    Row("POST /invitations/{invitation_id}/accept", (401, 403, 404, 404, 404)),
+    Row("DELETE /invitations/{invitation_id}", (401, 403, 404, 403, OK)),
+    Row("POST /devices/{device_id}/commands", MEMBERS, SET_COMMAND),
+    Row("POST /devices/{device_id}/commands", OWNER, {"id": "{unused_id}", "type": "config", "connType": "modem"}),
+    Row("GET /commands/{command_id}", MEMBERS),
+    Row("POST /devices/{device_id}/channels", MEMBERS, {"name": "Fan"}),
+    Row("PATCH /channels/{relay_channel_id}", MEMBERS, {"name": "Heater"}),
+    Row("DELETE /channels/{ir_channel_id}", MEMBERS),
+    Row("PUT /channels/{ir_channel_id}/ir-codes/{slot}", MEMBERS, IR_CODE),
+    Row("DELETE /channels/{ir_channel_id}/ir-codes/{slot}", MEMBERS),
+    Row("GET /devices/{device_id}/alarm-rules", MEMBERS),
+    Row("POST /devices/{device_id}/alarm-rules", OWNER, RULE),
+    Row("PATCH /alarm-rules/{rule_id}", OWNER, {"enabled": False}),
+    Row("DELETE /alarm-rules/{rule_id}", OWNER),
+    Row("PUT /alarm-rules/{rule_id}/shelving", OWNER, {"durationMin": 30}),
+    Row("DELETE /alarm-rules/{rule_id}/shelving", OWNER),
+    Row("GET /alarms", ANY_TOKEN),
+    Row("GET /alarms", MEMBERS, {"deviceId": "{device_id}"}),
+    Row("POST /alarms/{alarm_id}/acknowledge", MEMBERS),
+    Row("PUT /alarms/{acknowledged_alarm_id}/note", MEMBERS, {"note": "Closed the door"}),
+    Row("GET /devices/{device_id}/history", MEMBERS),
+    Row("GET /channels/{temp_channel_id}/readings", MEMBERS, TIME_RANGE),
+    Row("GET /sparklines", ANY_TOKEN),
+    Row("GET /devices/{device_id}/sparklines", MEMBERS),
+    Row("POST /devices/{device_id}/exports", MEMBER_ACCOUNTS, EXPORT),
+    Row("GET /exports/{export_id}", MEMBERS),
+]
+
+# The rows that address a device and need no resource that only an owner can create.
+TEST_DEVICE_ROWS = [row for row in ROWS if re.search(r"{(device|relay_channel|temp_channel)_id}[^{]*$", row.route)]
+
+
+def get_status(response):
+    return OK if response.status_code // 100 == 2 else response.status_code
+
+
+def remove_parameter_names(route):
+    return re.sub(r"{\w+}", "{}", route)
+
+
+@pytest.fixture
+def create_scenario(anonymous, factory, gateways, webhook, scheduler):
+    """Each scenario has its own accounts and device, so that no request depends on an earlier one."""
+    scheduler.run_due_work()
+
+    def create_for_caller(caller_name, device=None):
+        owner = factory.create_account()
+        device = device or factory.create_device(owner)
+        webhook.post_report(device)
+        callers = {"anonymous": anonymous, "guest": factory.create_guest(), "owner": owner}
+        caller = callers.get(caller_name) or factory.create_account()
+        if caller_name == "operator":
+            factory.add_operator(device, caller)
+        return RouteScenario(caller, owner, device, factory, gateways)
+
+    return create_for_caller
+
+
+@pytest.mark.parametrize("row", ROWS, ids=lambda row: row.route)
+def test_route_admits_only_its_permitted_callers(create_scenario, row):
+    statuses = {name: get_status(create_scenario(name).send_request(row.route, row.fields)) for name in CALLERS}
+
+    assert statuses == dict(zip(CALLERS, row.expected_statuses, strict=True))
+
+
+@pytest.mark.parametrize("caller_name", ["guest", "non-member"])
+@pytest.mark.parametrize("row", TEST_DEVICE_ROWS, ids=lambda row: row.route)
+def test_anyone_can_only_view_and_command_the_test_device(create_scenario, shared_device, row, caller_name):
+    is_viewing = row.route.startswith("GET") and row.expected_statuses == MEMBERS
+    is_account_favorite = row.expected_statuses == MEMBER_ACCOUNTS and caller_name != "guest"
+    is_permitted = is_viewing or is_account_favorite or row.fields == SET_COMMAND
+
+    response = create_scenario(caller_name, shared_device).send_request(row.route, row.fields)
+
+    assert get_status(response) == (OK if is_permitted else 403)
+
+
+def test_every_route_of_the_openapi_file_has_a_row():
+    operations_by_path = json.loads(OPENAPI_PATH.read_text(encoding="utf-8"))["paths"]
+    documented_routes = {
+        remove_parameter_names(f"{method.upper()} {path.removeprefix(API_PREFIX)}")
+        for path, operations in operations_by_path.items()
+        for method in operations
+    }
+
+    assert {remove_parameter_names(row.route) for row in ROWS} == documented_routes
