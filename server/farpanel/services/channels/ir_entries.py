@@ -44,7 +44,7 @@ def delete_ir_entry(context: ServiceContext, user: User, channel_id: UUID, *, co
     channel.ir_codes.clear()
     channel.deleted_at = context.get_now()
     # Reports no longer update this entry, so a toggle in flight must not be verified against its last state.
-    channel.linked_ct_index = channel.ir_on = channel.ir_on_due_at = None
+    channel.linked_ct_index = channel.ir_on = channel.ir_on_timer = None
     record_channel_change(context, user, device, channel, HistoryEntryType.CHANNEL_DELETED)
     context.session.commit()
 
