@@ -13,6 +13,8 @@ export interface FormErrors<Values> {
 export interface SubmitErrorOptions<Values> {
   /** The field under which an API error other than a 422 appears. */
   readonly errorCodeFields?: { readonly [Code in ApiErrorCode]?: keyof Values };
+  /** Replaces the default wording of an API error other than a 422. */
+  readonly errorCodeMessages?: { readonly [Code in ApiErrorCode]?: string };
   /** Replaces the default wording of a 422. */
   readonly fieldErrorMessages?: {
     readonly [Name in keyof Values]?: Partial<Record<Schemas["FieldErrorCode"], string>>;
@@ -23,15 +25,16 @@ export interface SubmitErrorOptions<Values> {
 export function getSubmitErrors<Values extends object>(
   error: unknown,
   values: Values,
-  { errorCodeFields, fieldErrorMessages }: SubmitErrorOptions<NoInfer<Values>> = {},
+  { errorCodeFields, errorCodeMessages, fieldErrorMessages }: SubmitErrorOptions<NoInfer<Values>> = {},
 ): FormErrors<Values> {
+  if (!(error instanceof ApiError)) return { fieldErrors: {}, formError: getErrorMessage(error) };
+
+  const message = errorCodeMessages?.[error.code] ?? getErrorMessage(error);
   const fieldErrors: FieldErrors<Values> = {};
-  if (error instanceof ApiError) {
-    for (const name in values) {
-      const code = error.fieldErrors[name]?.code;
-      if (code) fieldErrors[name] = fieldErrorMessages?.[name]?.[code] ?? getFieldErrorMessage(name, code);
-      if (errorCodeFields?.[error.code] === name) fieldErrors[name] = getErrorMessage(error);
-    }
+  for (const name in values) {
+    const code = error.fieldErrors[name]?.code;
+    if (code) fieldErrors[name] = fieldErrorMessages?.[name]?.[code] ?? getFieldErrorMessage(name, code);
+    if (errorCodeFields?.[error.code] === name) fieldErrors[name] = message;
   }
-  return Object.keys(fieldErrors).length > 0 ? { fieldErrors } : { fieldErrors, formError: getErrorMessage(error) };
+  return Object.keys(fieldErrors).length > 0 ? { fieldErrors } : { fieldErrors, formError: message };
 }

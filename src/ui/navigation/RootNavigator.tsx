@@ -15,6 +15,7 @@ import { DeviceSettingsScreen } from "../editors/devices/DeviceSettingsScreen";
 import { WifiSetupScreen } from "../editors/devices/WifiSetupScreen";
 import { ExportScreen } from "../editors/exports/ExportScreen";
 import { MemberInviteScreen } from "../editors/members/MemberInviteScreen";
+import { PasswordResetScreen } from "../screens/auth/PasswordResetScreen";
 import { SignInScreen } from "../screens/auth/SignInScreen";
 import { SignUpScreen } from "../screens/auth/SignUpScreen";
 import { StartScreen } from "../screens/auth/StartScreen";
@@ -68,6 +69,7 @@ export function RootNavigator() {
             <Stack.Screen name="Export" component={ExportScreen} />
           </Stack.Group>
         )}
+        <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

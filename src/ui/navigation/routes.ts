@@ -21,12 +21,14 @@ export type RootStackParamList = {
   Start: undefined;
   SignIn: { email?: string } | undefined;
   SignUp: { email?: string } | undefined;
+  PasswordReset: { email: string };
   Home: NavigatorScreenParams<HomeTabParamList> | undefined;
   Device: { deviceId: string } | ({ deviceId: string } & NavigatorScreenParams<DeviceTabParamList>);
   AddDevice: undefined;
   WifiSetup: { deviceId: string; isNewDevice?: boolean };
   DeviceSettings: { deviceId: string };
   MemberInvite: { deviceId: string };
+  MemberEdit: { deviceId: string; userId: string };
   /** Without `channelId`, the editor adds an IR entry. */
   ChannelEdit: { deviceId: string; channelId?: string };
   IrLearn: { deviceId: string; channelId: string; slot?: "on" | "off" | "toggle" };
@@ -35,7 +37,8 @@ export type RootStackParamList = {
   Export: { deviceId: string };
   Settings: undefined;
   ProfileEdit: undefined;
-  PasswordEdit: undefined;
+  /** `isReset` follows a sign-in by one-time code, which replaces the re-authentication. */
+  PasswordEdit: { isReset?: boolean } | undefined;
   EmailConfirm: undefined;
   AccountDelete: undefined;
 };

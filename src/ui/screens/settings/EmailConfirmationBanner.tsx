@@ -1,0 +1,23 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { useCurrentUser } from "../../../app/session/useCurrentUser";
+import { Banner } from "../../components/Banner";
+import type { RootNavigation } from "../../navigation/routes";
+
+/** Renders only while the account's address is unverified. */
+export function EmailConfirmationBanner() {
+  const navigation = useNavigation<RootNavigation>();
+  const { emailVerified } = useCurrentUser();
+  if (emailVerified) return null;
+  return (
+    <Banner
+      icon="mark_email_unread"
+      message="Confirm your e-mail to get invitations and alarm e-mails."
+      action={{
+        label: "Confirm",
+        accessibilityLabel: "Confirm e-mail",
+        onPress: () => navigation.navigate("EmailConfirm"),
+      }}
+    />
+  );
+}
