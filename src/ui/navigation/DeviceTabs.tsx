@@ -12,10 +12,10 @@ import { ScrollContainer } from "../components/ScrollContainer";
 import { TopTabBar } from "../components/TopTabBar";
 import { AlarmRuleListScreen } from "../screens/alarmRules/AlarmRuleListScreen";
 import { DashboardScreen } from "../screens/dashboard/DashboardScreen";
+import { DeviceSubtitle } from "../screens/DeviceSubtitle";
 import { HistoryScreen } from "../screens/history/HistoryScreen";
 import { MemberListScreen } from "../screens/members/MemberListScreen";
 import { TrendsScreen } from "../screens/trends/TrendsScreen";
-import { DeviceSubtitle } from "./DeviceSubtitle";
 import type { DeviceTabParamList, RootScreenProps } from "./routes";
 
 const Tabs = createMaterialTopTabNavigator<DeviceTabParamList>();

@@ -12,6 +12,7 @@ import type { Scene } from "./Scene";
 const SCENE_DIRECTORY = path.join(__dirname, "scenes");
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, "screenshots");
 const LAYOUT_DELAY_MS = 400;
+const MAX_ERROR_LENGTH = 400;
 
 const VARIANTS = [
   { name: "dark-390", colorScheme: "dark", viewport: { width: 390, height: 844 } },
@@ -58,7 +59,9 @@ async function captureScene(browser: Browser, scene: Scene, variants: readonly V
     console.error(`Failed ${scene.name}; the page is in ${getImagePath("failure")}\n`, error);
     await page.screenshot({ path: getImagePath("failure") });
   } finally {
-    for (const message of new Set(appPage.errorMessages)) console.error(`  Page error: ${message}`);
+    for (const message of new Set(appPage.errorMessages)) {
+      console.error(`  Page error: ${message.slice(0, MAX_ERROR_LENGTH)}`);
+    }
     await page.unrouteAll({ behavior: "ignoreErrors" });
     await page.close();
   }

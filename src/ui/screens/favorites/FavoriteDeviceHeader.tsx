@@ -8,7 +8,7 @@ import { Icon } from "../../components/Icon";
 import { ThemedText } from "../../components/ThemedText";
 import type { RootNavigation } from "../../navigation/routes";
 import { MIN_TOUCH_SIZE, OPACITIES, SPACING } from "../../theme/metrics";
-import { DeviceSubtitle } from "../../navigation/DeviceSubtitle";
+import { DeviceSubtitle } from "../DeviceSubtitle";
 
 export function FavoriteDeviceHeader({ device }: { readonly device: DeviceSummary }) {
   const navigation = useNavigation<RootNavigation>();
