@@ -12,3 +12,7 @@ preload_app = False
 graceful_timeout = 5
 # Longer than the 60 s for which proxies commonly keep an idle upstream connection.
 keepalive = 75
+# The default socket path is in the home directory, which a service account may lack and several instances would share.
+control_socket_disable = True
+# gevent otherwise keeps the stack that spawned each greenlet, about 7 KB per live connection.
+raw_env = ["GEVENT_TRACK_GREENLET_TREE=false"]

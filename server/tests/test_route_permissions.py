@@ -10,6 +10,7 @@ from tests.support.accounts import PASSWORD
 from tests.support.route_scenario import EXPORT, IR_CODE, PAIRING_CODE, RULE, SET_COMMAND, TIME_RANGE, RouteScenario
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
+CONFIG_COMMAND = {"id": "{unused_id}", "type": "config", "connType": "modem"}
 
 OK = "2xx"
 CALLERS = ("anonymous", "guest", "non-member", "operator", "owner")
@@ -23,7 +24,7 @@ OWNER = (401, 404, 404, 403, OK)
 
 class Row(NamedTuple):
     route: str
-    # In the order of `CALLERS`.
+    # One per caller.
     expected_statuses: tuple
     fields: dict | None = None
 
@@ -65,7 +66,7 @@ ROWS = [
     Row("POST /invitations/{invitation_id}/accept", (401, 403, 404, 404, 404)),
     Row("DELETE /invitations/{invitation_id}", (401, 403, 404, 403, OK)),
     Row("POST /devices/{device_id}/commands", MEMBERS, SET_COMMAND),
-    Row("POST /devices/{device_id}/commands", OWNER, {"id": "{unused_id}", "type": "config", "connType": "modem"}),
+    Row("POST /devices/{device_id}/commands", OWNER, CONFIG_COMMAND),
     Row("GET /commands/{command_id}", MEMBERS),
     Row("POST /devices/{device_id}/channels", MEMBERS, {"name": "Fan"}),
     Row("PATCH /channels/{relay_channel_id}", MEMBERS, {"name": "Heater"}),
@@ -90,8 +91,31 @@ ROWS = [
     Row("GET /exports/{export_id}", MEMBERS),
 ]
 
-# The rows that address a device and need no resource that only an owner can create.
-TEST_DEVICE_ROWS = [row for row in ROWS if re.search(r"{(device|relay_channel|temp_channel)_id}[^{]*$", row.route)]
+# The test device has no members, so its statuses are those of a guest and of an account.
+TEST_DEVICE_CALLERS = ("guest", "non-member")
+ANYONE = (OK, OK)
+NOBODY = (403, 403)
+
+TEST_DEVICE_ROWS = [
+    Row("GET /devices/{device_id}", ANYONE),
+    Row("PATCH /devices/{device_id}", NOBODY, {"name": "Freezer"}),
+    Row("DELETE /devices/{device_id}", NOBODY),
+    Row("GET /devices/{device_id}/members", NOBODY),
+    Row("GET /devices/{device_id}/invitations", NOBODY),
+    Row("POST /devices/{device_id}/invitations", NOBODY, {"email": "invited@example.com"}),
+    Row("POST /devices/{device_id}/commands", ANYONE, SET_COMMAND),
+    Row("POST /devices/{device_id}/commands", NOBODY, CONFIG_COMMAND),
+    Row("POST /devices/{device_id}/channels", NOBODY, {"name": "Fan"}),
+    Row("PATCH /channels/{relay_channel_id}", NOBODY, {"name": "Heater"}),
+    Row("PUT /me/favorites/{relay_channel_id}", (403, OK)),
+    Row("GET /devices/{device_id}/alarm-rules", ANYONE),
+    Row("POST /devices/{device_id}/alarm-rules", NOBODY, RULE),
+    Row("GET /alarms", ANYONE, {"deviceId": "{device_id}"}),
+    Row("GET /devices/{device_id}/history", ANYONE),
+    Row("GET /channels/{temp_channel_id}/readings", ANYONE, TIME_RANGE),
+    Row("GET /devices/{device_id}/sparklines", ANYONE),
+    Row("POST /devices/{device_id}/exports", NOBODY, EXPORT),
+]
 
 
 def get_status(response):
@@ -127,16 +151,13 @@ def test_route_admits_only_its_permitted_callers(create_scenario, row):
     assert statuses == dict(zip(CALLERS, row.expected_statuses, strict=True))
 
 
-@pytest.mark.parametrize("caller_name", ["guest", "non-member"])
 @pytest.mark.parametrize("row", TEST_DEVICE_ROWS, ids=lambda row: row.route)
-def test_anyone_can_only_view_and_command_the_test_device(create_scenario, shared_device, row, caller_name):
-    is_viewing = row.route.startswith("GET") and row.expected_statuses == MEMBERS
-    is_account_favorite = row.expected_statuses == MEMBER_ACCOUNTS and caller_name != "guest"
-    is_permitted = is_viewing or is_account_favorite or row.fields == SET_COMMAND
+def test_anyone_can_only_view_and_command_the_test_device(create_scenario, shared_device, row):
+    scenarios = [create_scenario(name, shared_device) for name in TEST_DEVICE_CALLERS]
 
-    response = create_scenario(caller_name, shared_device).send_request(row.route, row.fields)
+    statuses = tuple(get_status(scenario.send_request(row.route, row.fields)) for scenario in scenarios)
 
-    assert get_status(response) == (OK if is_permitted else 403)
+    assert statuses == row.expected_statuses
 
 
 def test_every_route_of_the_openapi_file_has_a_row():

@@ -39,7 +39,9 @@ class HistoryEntryType(StrEnum):
 class HistoryDetails(BaseModel):
     """The facts of an entry as they were at its time. Each entry type sets only the fields that apply to it."""
 
-    model_config = ConfigDict(alias_generator=to_camel, populate_by_name=True, use_attribute_docstrings=True)
+    model_config = ConfigDict(
+        alias_generator=to_camel, populate_by_name=True, serialize_by_alias=True, use_attribute_docstrings=True
+    )
 
     alarm_kind: AlarmKind | None = None
     """Set by every alarm entry."""

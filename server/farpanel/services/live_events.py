@@ -12,7 +12,7 @@ NOTIFY_CHANNEL = "farpanel_live"
 # A NOTIFY payload is limited to 8,000 bytes, and each id takes 39.
 MAX_IDS_PER_PAYLOAD = 200
 _SESSION_INFO_KEY = "live_events"
-_NOTIFY_STATEMENT = text("SELECT pg_notify(:channel, payload) FROM unnest(CAST(:payloads AS text[])) AS payload")
+_NOTIFY_STATEMENT = text("SELECT pg_notify(:channel, payload) FROM unnest(string_to_array(:lines, chr(10))) AS payload")
 
 
 class LiveTopic(StrEnum):
@@ -50,7 +50,7 @@ def register_live_event_hooks(session_factory: sessionmaker[Session]) -> None:
 def _send_queued_events(session: Session) -> None:
     payloads = list(_serialize_events(session.info.pop(_SESSION_INFO_KEY, {})))
     if payloads:
-        session.execute(_NOTIFY_STATEMENT, {"channel": NOTIFY_CHANNEL, "payloads": payloads})
+        session.execute(_NOTIFY_STATEMENT, {"channel": NOTIFY_CHANNEL, "lines": "\n".join(payloads)})
 
 
 def _discard_queued_events(session: Session) -> None:

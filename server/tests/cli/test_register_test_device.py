@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.published_events import capture_published_events
 from tests.support.responses import get_error
 
 SERIAL = "A4CF12B03E7D"
@@ -16,6 +17,13 @@ def test_guest_sees_the_module_of_a_pasted_serial(run_command, guest):
 
     [device] = guest.get("/devices").json["items"]
     assert (device["name"], device["serial"], device["isShared"]) == ("Test device", SERIAL, True)
+
+
+def test_registration_publishes_an_access_change_for_everyone(run_command, guest, owner, database_url):
+    with capture_published_events(database_url) as events:
+        run_command("register-test-device", SERIAL, PAIRING_CODE)
+
+    assert events["access"] == {guest.user.id, owner.user.id}
 
 
 def test_registered_module_cannot_be_claimed(run_command, owner):

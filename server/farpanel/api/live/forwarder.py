@@ -130,7 +130,7 @@ class Forwarder:
         self._emit_event("heartbeat", HeartbeatEvent(server_time=self._context_factory.clock()), socket_ids)
 
     def _emit_event(self, name: str, payload: ResponseSchema, socket_ids: Sequence[str]) -> None:
-        # A stale client may have lost its access. Otherwise the next pass makes it refetch everything.
+        # A stale client may have lost its access. It misses nothing: the next pass makes it refetch everything.
         recipient_ids = [socket_id for socket_id in socket_ids if socket_id not in self._stale_socket_ids]
         # An empty `to` would broadcast.
         if recipient_ids:

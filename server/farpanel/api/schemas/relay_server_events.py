@@ -1,10 +1,12 @@
 """The wire format of the relay server's webhook."""
 
 from dataclasses import dataclass
+from datetime import UTC
 from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import (
+    AfterValidator,
     BaseModel,
     ConfigDict,
     Field,
@@ -13,6 +15,7 @@ from pydantic import (
     StringConstraints,
     TypeAdapter,
     ValidationError,
+    WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
 from pydantic_core import CoreSchema, core_schema
@@ -40,6 +43,16 @@ Current = Annotated[float | None, _build_value_schema(_NUMBER_SCHEMA, 0, 1000)]
 Temperature = Annotated[float | None, _build_value_schema(_NUMBER_SCHEMA, -100, 200)]
 Humidity = Annotated[float | None, _build_value_schema(_NUMBER_SCHEMA, 0, 100)]
 
+_DATE_TEXT_SCHEMA = core_schema.str_schema(pattern=r"^[0-9]{4}-")
+MeasurementTime = Annotated[
+    Timestamp,
+    # pydantic would otherwise read any number as a Unix time.
+    GetPydanticSchema(lambda source_type, handler: core_schema.chain_schema([_DATE_TEXT_SCHEMA, handler(source_type)])),
+    # RFC 3339 allows offsets of 16 hours or more, which PostgreSQL refuses.
+    AfterValidator(lambda timestamp: timestamp.astimezone(UTC)),
+    WithJsonSchema({"type": "string", "format": "date-time"}),
+]
+
 
 class _EventSchema(BaseModel):
     # Unknown fields are ignored, so that an addition on the relay server does not stop the alarms.
@@ -52,7 +65,7 @@ class ReportEvent(_EventSchema):
     """A value that is null, not finite or outside its readable range is stored as unreadable."""
 
     type: Literal["report"]
-    measured_at: Timestamp
+    measured_at: MeasurementTime
     relay: Annotated[list[BinaryValue], Field(min_length=3, max_length=3)]
     dac: Annotated[list[RawValue], Field(min_length=2, max_length=2)]
     """Readable from 0 to 4095."""
@@ -78,7 +91,7 @@ class AckEvent(_EventSchema):
 
 class DisconnectEvent(_EventSchema):
     type: Literal["disconnect"]
-    measured_at: Timestamp
+    measured_at: MeasurementTime
 
 
 @dataclass(frozen=True)

@@ -6,13 +6,14 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from farpanel.domain.enums import ChannelKind, IrSlot
-from farpanel.models import Channel, Device, IrCode
+from farpanel.models import AuthToken, Channel, Device, IrCode
 from farpanel.services.alarm_rules.effects import evaluate_device
 from farpanel.services.context import ServiceContext
 from farpanel.services.device_locks import lock_devices, publish_device_settings
 from farpanel.services.devices.claims import add_claimed_device
 from farpanel.services.devices.deletion import delete_locked_device
 from farpanel.services.errors import ErrorCode, ServiceError
+from farpanel.services.live_events import LiveTopic, publish_live_event
 
 SHARED_DEVICE_NAME = "Test device"
 
@@ -21,15 +22,14 @@ def register_shared_device(context: ServiceContext, serial: str, pairing_code: s
     registered_serial = context.session.scalar(select(Device.serial).where(Device.is_shared))
     if registered_serial is not None:
         raise ServiceError(ErrorCode.ALREADY_CLAIMED, f"test device is already registered as {registered_serial}")
-    device = add_claimed_device(context, serial, pairing_code, SHARED_DEVICE_NAME, owner=None)
-    publish_device_settings(context.session, device)
+    add_claimed_device(context, serial, pairing_code, SHARED_DEVICE_NAME, owner=None)
+    _publish_access_of_all_users(context.session)
     context.session.commit()
 
 
 def remove_shared_device(context: ServiceContext) -> None:
-    device = _lock_shared_device(context.session)
-    publish_device_settings(context.session, device)
-    delete_locked_device(context, device)
+    delete_locked_device(context, _lock_shared_device(context.session))
+    _publish_access_of_all_users(context.session)
     context.session.commit()
 
 
@@ -57,6 +57,10 @@ def set_shared_ir_entry(
     evaluate_device(context, device)
     publish_device_settings(session, device)
     session.commit()
+
+
+def _publish_access_of_all_users(session: Session) -> None:
+    publish_live_event(session, LiveTopic.ACCESS, *session.scalars(select(AuthToken.user_id)))
 
 
 def _lock_shared_device(session: Session) -> Device:

@@ -5,7 +5,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, select
 from sqlalchemy.orm import Session, joinedload
 
 from farpanel.domain.enums import ChannelKind, CommandStatus, CommandType, Role
@@ -13,6 +13,15 @@ from farpanel.models import Alarm, Channel, Command, Device, Membership, User
 from farpanel.services.errors import NotFoundError
 from farpanel.services.permissions import Permission, get_permitted_device, get_role, select_visible_device_ids
 from farpanel.services.user_names import format_guest_label, load_user_names
+
+# These run for each report that has a live subscriber, so they are built once.
+_DEVICE_IDS = bindparam("device_ids", type_=ARRAY(Uuid()))
+_DEVICES_WITH_CHANNELS = select(Device).where(Device.id == any_(_DEVICE_IDS)).options(joinedload(Device.channels))
+_ACTIVE_ALARM_SOURCES = (
+    select(Alarm.device_id, Alarm.channel_id, Channel.kind)
+    .outerjoin(Channel, Channel.id == Alarm.channel_id)
+    .where(Alarm.device_id == any_(_DEVICE_IDS), Alarm.cleared_at.is_(None))
+)
 
 
 @dataclass(frozen=True)
@@ -65,14 +74,12 @@ def get_device_details(session: Session, user: User, device_id: UUID) -> DeviceD
 
 def load_device_snapshots(session: Session, device_ids: Collection[UUID]) -> list[DeviceSnapshot]:
     """Return snapshots whose devices have their channels loaded. The caller checks permissions."""
-    return _load_snapshots(
-        session, select(Device).where(Device.id.in_(device_ids)).options(joinedload(Device.channels))
-    )
+    return _load_snapshots(session, _DEVICES_WITH_CHANNELS, device_ids=list(device_ids))
 
 
-def _load_snapshots(session: Session, statement: Select[Device]) -> list[DeviceSnapshot]:
+def _load_snapshots(session: Session, statement: Select[Device], **parameters: object) -> list[DeviceSnapshot]:
     # The revision is read first, so the rest of a snapshot is never older than its revision.
-    devices = session.scalars(statement.execution_options(populate_existing=True)).unique().all()
+    devices = session.scalars(statement, parameters, execution_options={"populate_existing": True}).unique().all()
     alarm_sources = _load_active_alarm_sources(session, [device.id for device in devices])
     user_names = load_user_names(session, (device.last_operator_id for device in devices if not device.is_shared))
     return [
@@ -81,13 +88,8 @@ def _load_snapshots(session: Session, statement: Select[Device]) -> list[DeviceS
 
 
 def _load_active_alarm_sources(session: Session, device_ids: list[UUID]) -> dict[UUID, list[ActiveAlarmSource]]:
-    statement = (
-        select(Alarm.device_id, Alarm.channel_id, Channel.kind)
-        .outerjoin(Channel, Channel.id == Alarm.channel_id)
-        .where(Alarm.device_id.in_(device_ids), Alarm.cleared_at.is_(None))
-    )
     sources: dict[UUID, list[ActiveAlarmSource]] = defaultdict(list)
-    for device_id, channel_id, channel_kind in session.execute(statement):
+    for device_id, channel_id, channel_kind in session.execute(_ACTIVE_ALARM_SOURCES, {"device_ids": device_ids}):
         sources[device_id].append(ActiveAlarmSource(channel_id, channel_kind))
     return sources
 

@@ -3,12 +3,13 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 
 from farpanel.domain.enums import NotificationMedium, PushPlatform
 from farpanel.gateways.mail import MailError
 from farpanel.gateways.push import MAX_MESSAGES_PER_REQUEST, PushMessage, PushStatus
-from farpanel.models import Notification, PushToken
+from farpanel.models import Notification, PushToken, User
+from farpanel.services.accounts.push_tokens import delete_push_tokens
 from farpanel.services.context import ServiceContext
 from farpanel.services.notifications.leases import lease_due_notifications, mark_failed, mark_sent, start_attempt
 
@@ -63,6 +64,8 @@ def _create_push_message(notification: Notification) -> PushMessage:
 
 def _delete_invalid_tokens(context: ServiceContext, notifications: Sequence[Notification]) -> None:
     session = context.session
-    session.execute(delete(PushToken).where(PushToken.token.in_([item.recipient for item in notifications])))
+    is_invalid = PushToken.token.in_([item.recipient for item in notifications])
+    for user in session.scalars(select(User).where(User.id.in_(select(PushToken.user_id).where(is_invalid)))):
+        delete_push_tokens(session, user, is_invalid)
     session.execute(delete(Notification).where(Notification.id.in_([item.id for item in notifications])))
     session.commit()

@@ -1,0 +1,32 @@
+import pytest
+
+pytestmark = pytest.mark.usefixtures("alarm")
+
+OPERATOR_PHONE = {"token": "operator-phone", "platform": "android"}
+
+
+def test_removed_member_gets_no_waiting_notification(owner, operator, device, factory, scheduler, gateways):
+    factory.create_device(operator, "Greenhouse")
+    owner.delete(f"/devices/{device.id}/members/{operator.user.id}")
+
+    scheduler.run_due_work()
+
+    assert [message for message in gateways.push.sent_messages if message.data["type"] == "alarm"] == []
+    assert [mail.recipient for mail in gateways.mail.sent_mails if "high" in mail.subject] == ["owner@example.com"]
+
+
+def test_phone_that_another_account_took_over_gets_no_waiting_push(non_member, scheduler, gateways):
+    non_member.post("/me/push-tokens", OPERATOR_PHONE)
+
+    scheduler.run_due_work()
+
+    assert gateways.push.attempted_messages == []
+
+
+def test_phone_that_signed_out_gets_no_waiting_push(operator, scheduler, gateways):
+    operator.post("/me/push-tokens", OPERATOR_PHONE)
+    operator.post("/auth/sign-out")
+
+    scheduler.run_due_work()
+
+    assert gateways.push.attempted_messages == []
