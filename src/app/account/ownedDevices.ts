@@ -23,7 +23,6 @@ export function formatAffectedMembers({ otherMemberNames }: OwnedDevice): string
   return `${otherMemberNames.join(", ")} will lose access and alarms`;
 }
 
-export function formatDeletionConsequence(ownedDeviceCount: number): string {
-  const devices = ownedDeviceCount === 0 ? "" : ` and ${formatCount(ownedDeviceCount, "device")}`;
-  return `Your account${devices} will be deleted. This can’t be undone.`;
+export function formatDeletionLabel(ownedDeviceCount: number): string {
+  return ownedDeviceCount === 0 ? "Delete my account" : `Delete account and ${formatCount(ownedDeviceCount, "device")}`;
 }

@@ -14,6 +14,7 @@ import { AddDeviceScreen } from "../editors/devices/AddDeviceScreen";
 import { DeviceSettingsScreen } from "../editors/devices/DeviceSettingsScreen";
 import { WifiSetupScreen } from "../editors/devices/WifiSetupScreen";
 import { ExportScreen } from "../editors/exports/ExportScreen";
+import { MemberEditScreen } from "../editors/members/MemberEditScreen";
 import { MemberInviteScreen } from "../editors/members/MemberInviteScreen";
 import { PasswordResetScreen } from "../screens/auth/PasswordResetScreen";
 import { SignInScreen } from "../screens/auth/SignInScreen";
@@ -46,6 +47,7 @@ export function RootNavigator() {
             <Stack.Screen name="AddDevice" component={AddDeviceScreen} />
             <Stack.Screen name="WifiSetup" component={WifiSetupScreen} />
             <Stack.Screen name="MemberInvite" component={MemberInviteScreen} />
+            <Stack.Screen name="MemberEdit" component={MemberEditScreen} />
             <Stack.Screen name="IrLearn" component={IrLearnScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />

@@ -1,6 +1,80 @@
+import { useDeleteAccount } from "../../../app/account/accountMutations";
+import {
+  formatAffectedMembers,
+  formatDeletionLabel,
+  type OwnedDevice,
+  useOwnedDevices,
+} from "../../../app/account/ownedDevices";
+import { useAccount } from "../../../app/account/useAccount";
+import { useReauthentication } from "../../../app/account/useReauthentication";
+import { useForm } from "../../../app/forms/useForm";
+import { Banner } from "../../components/Banner";
+import { FormContainer } from "../../components/FormContainer";
+import { ListGroup } from "../../components/ListGroup";
+import { ListRow } from "../../components/ListRow";
 import { ScreenHeader } from "../../components/ScreenHeader";
+import { ScreenLayout } from "../../components/ScreenLayout";
+import { SectionHeader } from "../../components/SectionHeader";
+import { showToast } from "../../components/showToast";
+import { SubmitButton } from "../../components/SubmitButton";
+import { Subtitle } from "../../components/Subtitle";
 import type { RootScreenProps } from "../../navigation/routes";
+import { QueryPlaceholder } from "../QueryPlaceholder";
+import { ReauthenticationFields } from "./ReauthenticationFields";
 
-export function AccountDeleteScreen({ navigation, route }: RootScreenProps<"AccountDelete">) {
-  return <ScreenHeader title={route.name} onBack={navigation.goBack} />;
+export function AccountDeleteScreen({ navigation }: RootScreenProps<"AccountDelete">) {
+  const { email } = useAccount();
+  const query = useOwnedDevices();
+  return (
+    <ScreenLayout header={<ScreenHeader title="Delete account" subtitle={email} onBack={navigation.goBack} />}>
+      <FormContainer>
+        {query.data ? <AccountDeleteForm ownedDevices={query.data} /> : <QueryPlaceholder query={query} />}
+      </FormContainer>
+    </ScreenLayout>
+  );
+}
+
+function AccountDeleteForm({ ownedDevices }: { readonly ownedDevices: readonly OwnedDevice[] }) {
+  const deleteAccount = useDeleteAccount();
+  const reauthentication = useReauthentication();
+  const form = useForm({
+    initialValues: reauthentication.initialValues,
+    validate: reauthentication.validateValues,
+    errorCodeMessages: reauthentication.errorCodeMessages,
+    onSubmit: async (values) => {
+      const confirmedDeviceIds = ownedDevices.map(({ id }) => id);
+      await deleteAccount.mutateAsync({ ...reauthentication.buildRequest(values), confirmedDeviceIds });
+      showToast({ title: "Account deleted", tone: "success" });
+    },
+  });
+
+  return (
+    <>
+      <Banner
+        tone="danger"
+        title="This can’t be undone"
+        message="You lose access to every device and get no more alarms. History shows your actions as “deleted user”."
+      />
+      {ownedDevices.length > 0 && <OwnedDeviceList ownedDevices={ownedDevices} />}
+      <SectionHeader title="Confirm it’s you" />
+      <ReauthenticationFields reauthentication={reauthentication} form={form} />
+      <SubmitButton form={form} label={formatDeletionLabel(ownedDevices.length)} variant="danger" />
+    </>
+  );
+}
+
+function OwnedDeviceList({ ownedDevices }: { readonly ownedDevices: readonly OwnedDevice[] }) {
+  return (
+    <>
+      <SectionHeader title="Deleted with your account" />
+      <ListGroup>
+        {ownedDevices.map((device) => (
+          <ListRow key={device.id} icon="router" title={device.name} subtitle={formatAffectedMembers(device)} />
+        ))}
+      </ListGroup>
+      <Subtitle>
+        Outputs stay as they are. To keep a device, first make another member its owner under Members.
+      </Subtitle>
+    </>
+  );
 }

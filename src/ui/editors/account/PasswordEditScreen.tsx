@@ -1,6 +1,40 @@
+import { useAccount } from "../../../app/account/useAccount";
+import { usePasswordForm } from "../../../app/account/usePasswordForm";
+import { Banner } from "../../components/Banner";
+import { FormContainer } from "../../components/FormContainer";
 import { ScreenHeader } from "../../components/ScreenHeader";
+import { ScreenLayout } from "../../components/ScreenLayout";
+import { showToast } from "../../components/showToast";
+import { SubmitButton } from "../../components/SubmitButton";
 import type { RootScreenProps } from "../../navigation/routes";
+import { UnsavedChangesGuard } from "../UnsavedChangesGuard";
+import { NewPasswordField } from "./NewPasswordField";
+import { ReauthenticationFields } from "./ReauthenticationFields";
 
 export function PasswordEditScreen({ navigation, route }: RootScreenProps<"PasswordEdit">) {
-  return <ScreenHeader title={route.name} onBack={navigation.goBack} />;
+  const isReset = route.params?.isReset ?? false;
+  const { hasPassword } = useAccount();
+  const { form, reauthentication } = usePasswordForm(isReset, () => {
+    navigation.goBack();
+    showToast({ title: "Password saved", tone: "success" });
+  });
+  const headerTexts = isReset
+    ? { title: "Reset password", subtitle: "Step 2 of 2" }
+    : { title: hasPassword ? "Change password" : "Set a password" };
+
+  return (
+    <ScreenLayout header={<ScreenHeader {...headerTexts} onBack={navigation.goBack} />}>
+      <FormContainer>
+        <Banner message="Saving signs you out on your other phones. They get no alarms until you sign in again." />
+        <NewPasswordField
+          {...form.getFieldProps("newPassword")}
+          label="New password"
+          onSubmitEditing={reauthentication ? undefined : form.submit}
+        />
+        {reauthentication && <ReauthenticationFields reauthentication={reauthentication} form={form} />}
+        <SubmitButton form={form} label="Save password" />
+      </FormContainer>
+      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
+    </ScreenLayout>
+  );
 }

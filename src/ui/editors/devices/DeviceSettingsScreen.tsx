@@ -1,6 +1,92 @@
-import { ScreenHeader } from "../../components/ScreenHeader";
-import type { RootScreenProps } from "../../navigation/routes";
+import { StyleSheet, View } from "react-native";
 
-export function DeviceSettingsScreen({ navigation, route }: RootScreenProps<"DeviceSettings">) {
-  return <ScreenHeader title={route.name} onBack={navigation.goBack} />;
+import { useRemoveDevice, useRenameDevice } from "../../../app/deviceSetup/deviceMutations";
+import { MAX_DEVICE_NAME_LENGTH, validateDeviceName } from "../../../app/deviceSetup/deviceValidation";
+import { getRemovalTexts } from "../../../app/deviceSetup/removalTexts";
+import { normalizeText } from "../../../app/forms/textInput";
+import { useForm } from "../../../app/forms/useForm";
+import type { Device } from "../../../protocol/api/types";
+import { Banner } from "../../components/Banner";
+import { FormContainer } from "../../components/FormContainer";
+import { HeaderTextButton } from "../../components/HeaderTextButton";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { ScreenLayout } from "../../components/ScreenLayout";
+import { showToast } from "../../components/showToast";
+import { TextField } from "../../components/TextField";
+import type { RootScreenProps } from "../../navigation/routes";
+import { SPACING } from "../../theme/metrics";
+import { ConfirmedActionRow } from "../ConfirmedActionRow";
+import { UnsavedChangesGuard } from "../UnsavedChangesGuard";
+import { DeviceAboutSection, DeviceConnectionSection } from "./DeviceDetails";
+import { DeviceLoader } from "./DeviceLoader";
+
+const TITLE = "Device settings";
+const OPERATOR_NOTE = "Only the owner can rename this device or change its connection.";
+const TEST_DEVICE_NOTE = "Everyone shares the test device, so its settings can’t be changed.";
+
+type ScreenProps = RootScreenProps<"DeviceSettings">;
+
+export function DeviceSettingsScreen(screenProps: ScreenProps) {
+  return (
+    <DeviceLoader deviceId={screenProps.route.params.deviceId} title={TITLE}>
+      {(device) => <DeviceSettingsEditor {...screenProps} device={device} />}
+    </DeviceLoader>
+  );
 }
+
+function DeviceSettingsEditor({ navigation, device }: ScreenProps & { readonly device: Device }) {
+  const renameDevice = useRenameDevice(device.id);
+  const removeDevice = useRemoveDevice(device);
+  const form = useForm({
+    initialValues: { name: device.name },
+    validate: ({ name }) => ({ name: validateDeviceName(name) }),
+    onSubmit: ({ name }) => renameDevice.mutateAsync(normalizeText(name), { onSuccess: () => navigation.goBack() }),
+  });
+  const isOwner = device.role === "owner";
+  const { successMessage, ...removalTexts } = getRemovalTexts(device);
+  const saveButton = isOwner && <HeaderTextButton label="Save" busy={form.isSubmitting} onPress={form.submit} />;
+
+  function handleRemoval(): void {
+    navigation.popToTop();
+    showToast({ title: successMessage, tone: "success" });
+  }
+
+  return (
+    <ScreenLayout
+      header={<ScreenHeader title={TITLE} subtitle={device.name} onBack={navigation.goBack} actions={saveButton} />}
+    >
+      <FormContainer>
+        {isOwner ? (
+          <TextField
+            {...form.getFieldProps("name")}
+            label="Name"
+            error={form.fieldErrors.name ?? form.formError}
+            characterLimit={MAX_DEVICE_NAME_LENGTH}
+            autoComplete="off"
+            returnKeyType="done"
+            onSubmitEditing={form.submit}
+          />
+        ) : (
+          <Banner icon="lock" message={device.isShared ? TEST_DEVICE_NOTE : OPERATOR_NOTE} />
+        )}
+        <DeviceConnectionSection device={device} />
+        <DeviceAboutSection device={device} />
+        {device.role && (
+          // The key closes an open dialog when the role changes, so that a confirmation to leave never deletes.
+          <View key={device.role} style={styles.removal}>
+            <ConfirmedActionRow
+              {...removalTexts}
+              icon={isOwner ? "delete" : "logout"}
+              onConfirm={() => removeDevice.mutateAsync(undefined, { onSuccess: handleRemoval })}
+            />
+          </View>
+        )}
+      </FormContainer>
+      <UnsavedChangesGuard hasUnsavedChanges={isOwner && form.hasUnsavedChanges && !removeDevice.isPending} />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  removal: { marginTop: SPACING.gap },
+});

@@ -10,6 +10,8 @@ import { Banner } from "../../components/Banner";
 import { StrongText } from "../../components/StrongText";
 import type { RootNavigation } from "../../navigation/routes";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 export function ActiveAlarmBanner({ device: { id, activeAlarmCount, isShared } }: { readonly device: Device }) {
   const navigation = useNavigation<RootNavigation>();
   const now = useCurrentTime();
@@ -17,7 +19,8 @@ export function ActiveAlarmBanner({ device: { id, activeAlarmCount, isShared } }
 
   const message = newestAlarm ? (
     <>
-      <StrongText>{formatAlarmTitle(newestAlarm)}</StrongText> for {formatElapsedTime(newestAlarm.startedAt, now)}
+      <StrongText>{formatAlarmTitle(newestAlarm)}</StrongText>{" "}
+      {`for ${formatElapsedTime(newestAlarm.startedAt, now)}`.replaceAll(" ", NO_BREAK_SPACE)}
       {activeAlarmCount > 1 && `, and ${formatCount(activeAlarmCount - 1, "more alarm")}`}
     </>
   ) : (

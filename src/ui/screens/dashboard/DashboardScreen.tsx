@@ -9,7 +9,7 @@ import { ScrollContainer } from "../../components/ScrollContainer";
 import { SectionHeader } from "../../components/SectionHeader";
 import type { DeviceTabProps } from "../../navigation/routes";
 import { ActiveAlarmBanner } from "./ActiveAlarmBanner";
-import { AnalogOutputGroup, INPUT_KINDS, InputGroup, RelayGroup, SENSOR_KINDS } from "./channelGroups";
+import { AnalogOutputGroup, TileGroup } from "./channelGroups";
 import { ControllerBanner } from "./ControllerBanner";
 import { ControlsOfflineBanner } from "./ControlsOfflineBanner";
 import { DashboardSkeleton } from "./DashboardSkeleton";
@@ -56,14 +56,14 @@ export function DashboardScreen({ deviceId }: Pick<DeviceTabProps<"Dashboard">, 
         <ControllerBanner device={device} />
       )}
       <SectionHeader title="Outputs" />
-      <RelayGroup {...groupProps} />
+      <TileGroup {...groupProps} kinds={["relay"]} tileSize="narrow" />
       <SectionHeader title="Analog out" />
       <AnalogOutputGroup {...groupProps} />
       <IrRemoteSection device={device} availability={availability} />
       <SectionHeader title="Inputs" />
-      <InputGroup {...groupProps} kinds={INPUT_KINDS} barsByChannelId={sparklineQuery.data} />
+      <TileGroup {...groupProps} kinds={["voltIn", "adc"]} barsByChannelId={sparklineQuery.data} />
       <SectionHeader title="Sensors" />
-      <InputGroup {...groupProps} kinds={SENSOR_KINDS} barsByChannelId={sparklineQuery.data} />
+      <TileGroup {...groupProps} kinds={["temp", "hum", "ct"]} barsByChannelId={sparklineQuery.data} />
     </ScrollContainer>
   );
 }

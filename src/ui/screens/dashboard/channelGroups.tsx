@@ -19,19 +19,31 @@ interface ChannelGroupProps {
   readonly availability: Availability;
 }
 
-export const INPUT_KINDS: readonly ChannelKind[] = ["voltIn", "adc"];
-export const SENSOR_KINDS: readonly ChannelKind[] = ["temp", "hum", "ct"];
+interface TileGroupProps extends ChannelGroupProps {
+  readonly kinds: readonly Exclude<ChannelKind, "dac" | "ir">[];
+  readonly tileSize?: keyof typeof GRID_LAYOUTS;
+  readonly barsByChannelId?: BarsByChannelId;
+}
 
-export function RelayGroup({ channels, availability }: ChannelGroupProps) {
-  const relays = selectChannels(channels, ["relay"]);
+const GRID_LAYOUTS = {
+  narrow: { maxColumnCount: 3, minTileWidth: 88 },
+  wide: { maxColumnCount: 2, minTileWidth: 140 },
+};
+
+export function TileGroup({ channels, availability, kinds, tileSize = "wide", barsByChannelId }: TileGroupProps) {
+  const tileChannels = selectChannels(channels, kinds);
+
+  function renderTile(channel: Channel) {
+    const tileProps = { channel, availability };
+    if (channel.kind === "relay") return <RelayTile key={channel.id} {...tileProps} />;
+    if (channel.kind === "voltIn") return <VoltageInputTile key={channel.id} {...tileProps} />;
+    return <MeasurementTile key={channel.id} {...tileProps} bars={barsByChannelId?.[channel.id]} />;
+  }
+
   return (
     <>
-      <TileGrid maxColumnCount={3} minTileWidth={88}>
-        {relays.map((channel) => (
-          <RelayTile key={channel.id} channel={channel} availability={availability} />
-        ))}
-      </TileGrid>
-      {relays.map((channel) => (
+      <TileGrid {...GRID_LAYOUTS[tileSize]}>{tileChannels.map(renderTile)}</TileGrid>
+      {selectChannels(tileChannels, ["relay"]).map((channel) => (
         <CommandFailureNote key={channel.id} channel={channel} />
       ))}
     </>
@@ -54,30 +66,6 @@ export function IrEntryGroup({ channels, ...cardProps }: ChannelGroupProps & { r
   return selectChannels(channels, ["ir"]).map((channel) => (
     <IrEntryCard key={channel.id} channel={channel} {...cardProps} />
   ));
-}
-
-interface InputGroupProps extends ChannelGroupProps {
-  readonly kinds: readonly ChannelKind[];
-  readonly barsByChannelId: BarsByChannelId | undefined;
-}
-
-export function InputGroup({ channels, availability, kinds, barsByChannelId }: InputGroupProps) {
-  return (
-    <TileGrid maxColumnCount={2} minTileWidth={140}>
-      {selectChannels(channels, kinds).map((channel) =>
-        channel.kind === "voltIn" ? (
-          <VoltageInputTile key={channel.id} channel={channel} availability={availability} />
-        ) : (
-          <MeasurementTile
-            key={channel.id}
-            channel={channel}
-            availability={availability}
-            bars={barsByChannelId?.[channel.id]}
-          />
-        ),
-      )}
-    </TileGrid>
-  );
 }
 
 /** In the order of `kinds`. */

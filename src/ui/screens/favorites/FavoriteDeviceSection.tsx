@@ -9,12 +9,12 @@ import type { BarsByChannelId } from "../../../app/trends/sparklineQueries";
 import { hasErrorCode } from "../../../protocol/api/ApiError";
 import { SkeletonList } from "../../components/SkeletonList";
 import { SPACING } from "../../theme/metrics";
-import { AnalogOutputGroup, InputGroup, IrEntryGroup, RelayGroup, SENSOR_KINDS } from "../dashboard/channelGroups";
+import { AnalogOutputGroup, IrEntryGroup, TileGroup } from "../dashboard/channelGroups";
 import { UpdatingBanner } from "../dashboard/UpdatingBanner";
 import { FavoriteDeviceHeader } from "./FavoriteDeviceHeader";
 
-// Tiles with a chart come first, so that tiles of one height share a row.
-const READ_ONLY_KINDS = [...SENSOR_KINDS, "adc", "voltIn"] as const;
+// Relays come last, next to the failure notes that follow the grid.
+const TILE_KINDS = ["temp", "hum", "ct", "adc", "voltIn", "relay"] as const;
 
 interface FavoriteDeviceSectionProps {
   readonly deviceId: string;
@@ -36,10 +36,9 @@ export function FavoriteDeviceSection({ deviceId, favorites, barsByChannelId }: 
       {summary && <FavoriteDeviceHeader device={summary} />}
       {!device && !error && <SkeletonList variant="cards" count={1} />}
       {error && (!device || availability === "updating") && <UpdatingBanner deviceQuery={deviceQuery} />}
-      <RelayGroup {...groupProps} />
+      <TileGroup {...groupProps} kinds={TILE_KINDS} barsByChannelId={barsByChannelId} />
       <AnalogOutputGroup {...groupProps} />
       <IrEntryGroup {...groupProps} canLearnCodes={!device?.isShared} />
-      <InputGroup {...groupProps} kinds={READ_ONLY_KINDS} barsByChannelId={barsByChannelId} />
     </View>
   );
 }

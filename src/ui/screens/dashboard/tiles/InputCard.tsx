@@ -13,10 +13,12 @@ export const EDIT_ICON_INSET = 22;
 interface InputCardProps extends ChannelTileProps, PropsWithChildren {
   readonly onPress?: () => void;
   readonly accessibilityHint?: string;
+  /** The distance from the bottom of the card to the pencil. By default the pencil is centered. */
+  readonly editButtonBottom?: number;
 }
 
-/** The card of a read-only channel, with its pencil at the middle of the right edge. */
-export function InputCard({ channel, availability, children, ...cardProps }: InputCardProps) {
+/** The card of a read-only channel, with its pencil at the right edge. */
+export function InputCard({ channel, availability, editButtonBottom, children, ...cardProps }: InputCardProps) {
   const { inAlarm } = channel.state;
   const labelParts = [
     channel.name,
@@ -35,7 +37,11 @@ export function InputCard({ channel, availability, children, ...cardProps }: Inp
       >
         {children}
       </Card>
-      <EditChannelButton channel={channel} availability={availability} style={styles.editButton} />
+      <EditChannelButton
+        channel={channel}
+        availability={availability}
+        style={[styles.editButton, { bottom: editButtonBottom }]}
+      />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { formatChannelNumber, NO_READING_TEXT } from "../../../../app/format/channelValues";
+import { formatChannelNumber, formatChannelState } from "../../../../app/format/channelValues";
 import type { ChannelKind } from "../../../../protocol/api/types";
 import { Icon } from "../../../components/Icon";
 import { type ChartBar, MiniBarChart } from "../../../components/MiniBarChart";
@@ -12,11 +12,15 @@ import type { RootNavigation } from "../../../navigation/routes";
 import type { IconName } from "../../../theme/icons";
 import { SPACING } from "../../../theme/metrics";
 import { TEXT_STYLES } from "../../../theme/typography";
+import { useTheme } from "../../../theme/useTheme";
 import type { ChannelTileProps } from "./ChannelTileProps";
-import { getValueTone } from "./getValueTone";
 import { EDIT_ICON_INSET, InputCard } from "./InputCard";
+import { getValueTone } from "./textAppearance";
 
 const SENSOR_ICONS: Partial<Record<ChannelKind, IconName>> = { temp: "thermostat", hum: "water_drop", ct: "bolt" };
+
+/** How much fits beside the pencil at full size, in digit widths. A character of the unit is half as wide. */
+const MAX_FULL_SIZE_WIDTH = 6;
 
 interface MeasurementTileProps extends ChannelTileProps {
   /** The last 24 hours. */
@@ -26,17 +30,17 @@ interface MeasurementTileProps extends ChannelTileProps {
 export const MeasurementTile = memo(function MeasurementTile({ bars = [], ...tileProps }: MeasurementTileProps) {
   const navigation = useNavigation<RootNavigation>();
   const { channel, availability } = tileProps;
-  const { value, inAlarm } = channel.state;
-  const tone = getValueTone(tileProps);
+  const { colors } = useTheme();
+  const hasGaps = bars.length === 0 || bars.includes(null);
 
   function openTrend(): void {
     navigation.navigate("Device", { deviceId: channel.deviceId, screen: "Trends", params: { channelId: channel.id } });
   }
 
   return (
-    <InputCard {...tileProps} accessibilityHint="Opens its trend" onPress={openTrend}>
+    <InputCard {...tileProps} accessibilityHint="Opens its trend" editButtonBottom={32} onPress={openTrend}>
       <View style={styles.title}>
-        {inAlarm ? (
+        {channel.state.inAlarm ? (
           <Icon name="warning" size={18} tone="danger" />
         ) : (
           <Icon name={SENSOR_ICONS[channel.kind] ?? "speed"} size={18} tone="secondary" />
@@ -46,18 +50,31 @@ export const MeasurementTile = memo(function MeasurementTile({ bars = [], ...til
         </ThemedText>
       </View>
       <View style={styles.value}>
-        {value === null ? (
-          <ThemedText variant="title" tone={tone}>
-            {NO_READING_TEXT}
-          </ThemedText>
-        ) : (
-          <ValueWithUnit value={formatChannelNumber(channel, value)} unit={channel.unit} tone={tone} />
-        )}
+        <MeasuredValue {...tileProps} />
       </View>
-      <MiniBarChart bars={bars} height={22} muted={availability !== "live"} />
+      <MiniBarChart
+        bars={bars}
+        height={22}
+        muted={availability !== "live"}
+        style={hasGaps && { borderBottomWidth: 1, borderColor: colors.border }}
+      />
     </InputCard>
   );
 });
+
+function MeasuredValue(props: ChannelTileProps) {
+  const { channel } = props;
+  const tone = getValueTone(props);
+  const numberText = channel.state.value === null ? null : formatChannelNumber(channel, channel.state.value);
+  if (numberText !== null && numberText.length + channel.unit.length / 2 <= MAX_FULL_SIZE_WIDTH) {
+    return <ValueWithUnit value={numberText} unit={channel.unit} tone={tone} />;
+  }
+  return (
+    <ThemedText variant="title" tone={tone}>
+      {formatChannelState(channel)}
+    </ThemedText>
+  );
+}
 
 const styles = StyleSheet.create({
   title: { flexGrow: 1, flexDirection: "row", gap: SPACING.tiny },

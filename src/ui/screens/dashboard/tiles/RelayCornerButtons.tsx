@@ -70,7 +70,13 @@ function CornerButton({ label, selected, faceColor, edgeColor, onPress, children
 }
 
 const styles = StyleSheet.create({
-  strip: { height: MIN_TOUCH_SIZE, flexDirection: "row", marginTop: -CORNER_STRIP_OVERLAP, marginHorizontal: -4 },
+  strip: {
+    height: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    marginTop: -CORNER_STRIP_OVERLAP,
+    marginBottom: -8,
+    marginHorizontal: -4,
+  },
   spacer: { flex: 1 },
   touchTarget: { width: MIN_TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
   edge: { paddingBottom: EDGE_HEIGHT, borderRadius: 8 },

@@ -1,5 +1,5 @@
 import { memo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { formatLinkedCurrent, SWITCH_VALUES, type SwitchDirection } from "../../../../app/dashboard/channelControls";
 import { formatChannelState } from "../../../../app/format/channelValues";
@@ -12,11 +12,13 @@ import type { IconName } from "../../../theme/icons";
 import type { ChannelTileProps } from "./ChannelTileProps";
 import { CORNER_STRIP_OVERLAP, RelayCornerButtons } from "./RelayCornerButtons";
 import { type PromptDirection, RelayPrompt } from "./RelayPrompt";
+import { hasLongStateText } from "./textAppearance";
 import { useChannelControl } from "./useChannelControl";
 
 export const RELAY_TILE_HEIGHT = 118;
 
 const ICON_SIZE = 28;
+const NARROW_SCREEN_WIDTH = 340;
 
 export const RelayTile = memo(function RelayTile({ channel, availability }: ChannelTileProps) {
   const { pendingValue, failure, sendValue } = useChannelControl(channel);
@@ -24,7 +26,6 @@ export const RelayTile = memo(function RelayTile({ channel, availability }: Chan
   const { on } = channel.state;
   const isDisabled = availability !== "live";
   const isPending = pendingValue !== undefined;
-  const stateLines = getStateLines(channel, isPending);
   if (isDisabled && promptDirection) setPromptDirection(null);
 
   function switchRelay(direction: SwitchDirection): void {
@@ -46,7 +47,7 @@ export const RelayTile = memo(function RelayTile({ channel, availability }: Chan
         role={on === null ? "button" : "switch"}
         checked={on ?? undefined}
         accessibilityLabel={channel.name}
-        accessibilityHint={stateLines.join(", ")}
+        accessibilityHint={getStateLines(channel, isPending).join(", ")}
         variant={on ? "primary" : "secondary"}
         disabled={isDisabled}
         busy={isPending}
@@ -56,23 +57,7 @@ export const RelayTile = memo(function RelayTile({ channel, availability }: Chan
         style={styles.surface}
       >
         {(color) => (
-          <View style={styles.content}>
-            <View style={styles.icon}>
-              {isPending ? (
-                <Spinner size={ICON_SIZE} color={color} />
-              ) : (
-                <Icon name={failure ? "error" : getStateIcon(channel)} size={ICON_SIZE} color={color} />
-              )}
-            </View>
-            <ThemedText weight="semiBold" align="center" color={color}>
-              {channel.name}
-            </ThemedText>
-            {stateLines.map((line, index) => (
-              <ThemedText key={index} variant={index === 0 ? "label" : "caption"} align="center" color={color}>
-                {line}
-              </ThemedText>
-            ))}
-          </View>
+          <RelayFace channel={channel} color={color} isPending={isPending} hasFailed={failure !== undefined} />
         )}
       </RaisedSurface>
       <RelayCornerButtons channel={channel} availability={availability} />
@@ -87,6 +72,37 @@ export const RelayTile = memo(function RelayTile({ channel, availability }: Chan
     </>
   );
 });
+
+interface RelayFaceProps {
+  readonly channel: Channel;
+  readonly color: string;
+  readonly isPending: boolean;
+  readonly hasFailed: boolean;
+}
+
+function RelayFace({ channel, color, isPending, hasFailed }: RelayFaceProps) {
+  const nameVariant = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? "label" : "body";
+  const stateVariant = hasLongStateText(channel) ? "caption" : "label";
+  return (
+    <View style={styles.content}>
+      <View style={styles.icon}>
+        {isPending ? (
+          <Spinner size={ICON_SIZE} color={color} />
+        ) : (
+          <Icon name={hasFailed ? "error" : getStateIcon(channel)} size={ICON_SIZE} color={color} />
+        )}
+      </View>
+      <ThemedText variant={nameVariant} weight="semiBold" align="center" color={color}>
+        {channel.name}
+      </ThemedText>
+      {getStateLines(channel, isPending).map((line, index) => (
+        <ThemedText key={index} variant={index === 0 ? stateVariant : "caption"} align="center" color={color}>
+          {line}
+        </ThemedText>
+      ))}
+    </View>
+  );
+}
 
 function getStateLines(channel: Channel, isPending: boolean): string[] {
   const lines = [isPending ? "Switching…" : formatChannelState(channel)];

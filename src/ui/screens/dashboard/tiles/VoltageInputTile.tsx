@@ -7,8 +7,8 @@ import { ThemedText } from "../../../components/ThemedText";
 import { RADII, SPACING } from "../../../theme/metrics";
 import { useTheme } from "../../../theme/useTheme";
 import type { ChannelTileProps } from "./ChannelTileProps";
-import { getValueTone } from "./getValueTone";
 import { EDIT_ICON_INSET, InputCard } from "./InputCard";
+import { getValueTone, hasLongStateText } from "./textAppearance";
 
 const INDICATOR_SIZE = 22;
 
@@ -23,7 +23,11 @@ export const VoltageInputTile = memo(function VoltageInputTile(props: ChannelTil
           <ThemedText variant="caption" tone="secondary">
             {props.channel.name}
           </ThemedText>
-          <ThemedText variant="name" tone={getValueTone(props)}>
+          <ThemedText
+            variant={hasLongStateText(props.channel) ? "caption" : "name"}
+            weight="semiBold"
+            tone={getValueTone(props)}
+          >
             {formatChannelState(props.channel)}
           </ThemedText>
         </View>

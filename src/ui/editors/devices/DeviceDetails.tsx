@@ -1,0 +1,76 @@
+import { useNavigation } from "@react-navigation/native";
+import { setStringAsync } from "expo-clipboard";
+
+import { formatConnection } from "../../../app/deviceSetup/wifiMessages";
+import { formatDeviceStatus } from "../../../app/format/deviceStatus";
+import { useConnection } from "../../../app/live/useConnection";
+import { ROLE_LABELS } from "../../../app/members/memberQueries";
+import { useCurrentTime } from "../../../app/time/useCurrentTime";
+import type { Device } from "../../../protocol/api/types";
+import { Badge } from "../../components/Badge";
+import { ListGroup } from "../../components/ListGroup";
+import { ListRow } from "../../components/ListRow";
+import { SectionHeader } from "../../components/SectionHeader";
+import { showToast } from "../../components/showToast";
+import { TextLink } from "../../components/TextLink";
+import type { RootNavigation } from "../../navigation/routes";
+
+export function DeviceConnectionSection({ device }: { readonly device: Device }) {
+  const navigation = useNavigation<RootNavigation>();
+  const { connType, wifiConfig } = device;
+  return (
+    <>
+      <SectionHeader title="Connection" />
+      <ListGroup>
+        <StatusRow device={device} />
+        <ListRow
+          icon={connType === "ap" ? "wifi" : "cell_tower"}
+          title="Network"
+          subtitle={formatConnection({ connType, ssid: wifiConfig.ssid })}
+        />
+        {device.role === "owner" && (
+          <ListRow
+            icon="router"
+            title="Wi-Fi setup"
+            subtitle="Change the network, or use a modem"
+            value={wifiConfig.pending && <Badge label="Pending" tone="accent" />}
+            chevron
+            onPress={() => navigation.navigate("WifiSetup", { deviceId: device.id })}
+          />
+        )}
+      </ListGroup>
+    </>
+  );
+}
+
+function StatusRow({ device }: { readonly device: Device }) {
+  const now = useCurrentTime();
+  const { status } = useConnection();
+  if (status === "offline")
+    return <ListRow icon="help" title="Status" subtitle="Unknown while this phone is offline" />;
+  if (device.online) return <ListRow icon="cloud_done" iconTone="success" title="Status" subtitle="Online" />;
+  return <ListRow icon="cloud_off" iconTone="warning" title="Status" subtitle={formatDeviceStatus(device, now)} />;
+}
+
+export function DeviceAboutSection({ device: { serial, firmware, role } }: { readonly device: Device }) {
+  async function copySerial(): Promise<void> {
+    await setStringAsync(serial);
+    showToast({ title: "Serial copied", tone: "success" });
+  }
+
+  return (
+    <>
+      <SectionHeader title="About" />
+      <ListGroup>
+        <ListRow
+          icon="tag"
+          title="Serial"
+          subtitle={serial}
+          trailing={<TextLink label="Copy" accessibilityLabel="Copy serial" variant="label" onPress={copySerial} />}
+        />
+        <ListRow icon="memory" title="Firmware" subtitle={firmware} />
+        {role && <ListRow icon="person" title="Your role" subtitle={ROLE_LABELS[role]} />}
+      </ListGroup>
+    </>
+  );
+}

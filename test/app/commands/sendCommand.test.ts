@@ -1,0 +1,138 @@
+import { notificationAsync } from "expo-haptics";
+
+import { followCommand, sendCommand } from "../../../src/app/commands/sendCommand";
+import type { Connection } from "../../../src/app/live/LiveConnection";
+import { Store } from "../../../src/app/services/Store";
+import { createApiClient } from "../../../src/protocol/api/apiClient";
+import type { Command } from "../../../src/protocol/api/types";
+import { buildCommand, buildErrorResponse, STUB_API_URL, stubApiRoutes } from "../../support/commandFixtures";
+
+jest.mock("expo-crypto", () => ({ randomUUID: () => "command-1" }));
+jest.mock("expo-haptics", () => ({ ...jest.requireActual("expo-haptics"), notificationAsync: jest.fn() }));
+
+const replyPending = (): unknown => buildCommand();
+const loseReply = () => Promise.reject(new TypeError("Network request failed"));
+const withholdReply = () => new Promise(() => undefined);
+
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
+  jest.mocked(notificationAsync).mockClear();
+});
+afterEach(() => jest.useRealTimers());
+
+function createServices({ onPost = replyPending, onGet = replyPending }) {
+  const postHandler = jest.fn(onPost);
+  stubApiRoutes({ "POST /devices/device-1/commands": postHandler, "GET /commands/command-1": onGet });
+  const listeners = new Set<(command: Command) => void>();
+  const connection = new Store<Connection>({ status: "live", liveSince: 0 });
+  function subscribeToCommands(listener: (command: Command) => void) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+  return {
+    api: createApiClient({ apiUrl: STUB_API_URL }),
+    liveConnection: { connection, subscribeToCommands },
+    postHandler,
+    emitCommand: (overrides: Partial<Command>) => listeners.forEach((listener) => listener(buildCommand(overrides))),
+    restoreConnection: () => connection.set({ status: "live", liveSince: 1 }),
+  };
+}
+
+function startCommand(handlers: Parameters<typeof createServices>[0] = {}, type: Command["type"] = "set") {
+  const services = createServices(handlers);
+  let status = "pending";
+  void sendCommand(services, "device-1", { type }).then((outcome) => (status = outcome.status));
+  async function getStatusAfter(durationMs: number) {
+    await jest.advanceTimersByTimeAsync(durationMs);
+    return status;
+  }
+  return { ...services, getStatusAfter };
+}
+
+it("ends on a live event that precedes the response", async () => {
+  const command = startCommand({ onPost: withholdReply });
+  command.emitCommand({ status: "done" });
+  expect(await command.getStatusAfter(0)).toBe("done");
+});
+
+it("ignores the events of other commands", async () => {
+  const command = startCommand();
+  command.emitCommand({ id: "command-2", status: "done" });
+  expect(await command.getStatusAfter(0)).toBe("pending");
+});
+
+it.each([
+  ["done", 1],
+  ["failed", 0],
+  ["timeout", 0],
+] as const)("with status %s gives haptic feedback %d times", async (status, expectedCount) => {
+  await startCommand({ onPost: () => buildCommand({ status }) }).getStatusAfter(0);
+  expect(notificationAsync).toHaveBeenCalledTimes(expectedCount);
+});
+
+it("ends at once when the server refuses the command", async () => {
+  const command = startCommand({ onPost: () => buildErrorResponse(409, "deviceOffline") });
+  expect(await command.getStatusAfter(0)).toBe("refused");
+});
+
+it.each([
+  ["set", 10_000],
+  ["irLearn", 25_000],
+  ["config", 60_000],
+] as const)("fetches a %s command after %d ms, although expiresAt is in the phone's past", async (type, timeoutMs) => {
+  const command = startCommand({ onGet: () => buildCommand({ status: "timeout" }) }, type);
+  expect(await command.getStatusAfter(timeoutMs - 1)).toBe("pending");
+  expect(await command.getStatusAfter(1)).toBe("timeout");
+});
+
+it.each([
+  ["lost", loseReply],
+  ["a 502", () => buildErrorResponse(502, "serviceUnavailable")],
+])("finds that the command ran although its response was %s", async (_description, onPost) => {
+  const command = startCommand({ onPost, onGet: () => buildCommand({ status: "done" }) });
+  expect(await command.getStatusAfter(10_000)).toBe("done");
+});
+
+it("reports a command that never reached the server as not sent", async () => {
+  const command = startCommand({ onPost: loseReply, onGet: () => buildErrorResponse(404, "notFound") });
+  expect(await command.getStatusAfter(10_000)).toBe("notSent");
+});
+
+it("does not claim that a command was not sent while its request is in flight", async () => {
+  const command = startCommand({ onPost: withholdReply, onGet: () => buildErrorResponse(404, "notFound") });
+  expect(await command.getStatusAfter(10_000)).toBe("unconfirmed");
+});
+
+it("does not post again after a reconnect", async () => {
+  const command = startCommand({ onPost: loseReply, onGet: () => buildErrorResponse(404, "notFound") });
+  await command.getStatusAfter(2000);
+  command.restoreConnection();
+  await command.getStatusAfter(300_000);
+  expect(command.postHandler).toHaveBeenCalledTimes(1);
+});
+
+it("recovers a missed event on reconnect, before the deadline", async () => {
+  const command = startCommand({ onGet: () => buildCommand({ status: "done" }) });
+  command.restoreConnection();
+  expect(await command.getStatusAfter(0)).toBe("done");
+});
+
+it("keeps waiting for a toggle that the server verifies after the deadline", async () => {
+  const command = startCommand({}, "irSend");
+  await command.getStatusAfter(18_000);
+  command.emitCommand({ status: "done" });
+  expect(await command.getStatusAfter(0)).toBe("done");
+});
+
+it.each([
+  ["fails", loseReply, 10_000],
+  ["hangs", withholdReply, 14_000],
+  ["stays pending", replyPending, 25_000],
+])("ends unconfirmed when the status request %s", async (_description, onGet, durationMs) => {
+  expect(await startCommand({ onGet }).getStatusAfter(durationMs)).toBe("unconfirmed");
+});
+
+it("follows a command that has already ended without waiting for a deadline", async () => {
+  const services = createServices({ onGet: () => buildCommand({ status: "done" }) });
+  expect(await followCommand(services, { id: "command-1", type: "config" })).toMatchObject({ status: "done" });
+});

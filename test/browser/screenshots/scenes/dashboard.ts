@@ -1,0 +1,159 @@
+import { createAccount, createAlarmRule, createDevice, getChannel } from "../../../support/backend";
+import { updateModule } from "../../../support/simulator";
+import { createColdRoom, createDeviceWithLongTexts, openDashboard, setPageHeight } from "../../support/dashboardSetup";
+import { signInSeededOwner } from "../../support/signInSeededOwner";
+import type { Scene } from "../Scene";
+
+const showWholeScreen = setPageHeight(1560);
+
+export const scenes: Scene[] = [
+  {
+    name: "dashboard-live",
+    beforeCapture: showWholeScreen,
+    async arrange(appPage) {
+      await openDashboard(appPage, { account: await signInSeededOwner(), device: { name: "Cold room 2" } });
+    },
+  },
+  {
+    name: "dashboard-pending",
+    async arrange(appPage) {
+      const { page } = appPage;
+      await openDashboard(appPage, await createColdRoom({ dropAcks: true, reportOverrides: { ct: [6.4, 0] } }));
+      await page.getByRole("button", { name: "Set Evaporator fan" }).click();
+      await page.getByRole("textbox", { name: "Level" }).fill("80");
+      await page.getByRole("button", { name: "Set level" }).click();
+      await page.getByRole("button", { name: "Turn Dock cooler on" }).click();
+      await page.getByRole("switch", { name: "Lights" }).click();
+      await page.getByText("Switching…").waitFor();
+    },
+  },
+  {
+    name: "dashboard-timed-out",
+    async arrange(appPage) {
+      await openDashboard(appPage, await createColdRoom({ dropAcks: true }));
+      await appPage.page.getByRole("switch", { name: "Lights" }).click();
+      await appPage.page.getByText("Lights timed out", { exact: true }).waitFor();
+    },
+  },
+  {
+    name: "dashboard-failed",
+    beforeCapture: showWholeScreen,
+    async arrange(appPage) {
+      const { page } = appPage;
+      await openDashboard(appPage, await createColdRoom({ failCommands: true, reportOverrides: { ct: [6.4, 0] } }));
+      await page.getByRole("button", { name: "Set Evaporator fan" }).click();
+      await page.getByRole("button", { name: "Set level" }).click();
+      await page.getByRole("button", { name: "Turn Dock cooler on" }).click();
+      await page.getByText("Dock cooler failed", { exact: true }).waitFor();
+    },
+  },
+  {
+    name: "dashboard-confirmation",
+    async arrange(appPage) {
+      await openDashboard(appPage, await createColdRoom());
+      await appPage.page.getByRole("switch", { name: "Defrost" }).click();
+      await appPage.page.getByRole("alertdialog").waitFor();
+    },
+  },
+  {
+    name: "dashboard-level-entry",
+    async arrange(appPage) {
+      await openDashboard(appPage, await createColdRoom());
+      await appPage.page.getByRole("button", { name: "Set Evaporator fan" }).click();
+      await appPage.page.getByRole("button", { name: "Set level" }).waitFor();
+    },
+  },
+  {
+    name: "dashboard-no-reading",
+    beforeCapture: showWholeScreen,
+    async arrange(appPage) {
+      const reportOverrides = {
+        relay: [null, true, false],
+        dac: [null, 4095],
+        voltIn: [null, true],
+        ct: [6.4, null],
+        temp: null,
+      };
+      const { account, device } = await createColdRoom({ reportOverrides });
+      for (const kind of ["relay", "voltIn"] as const) {
+        const channelId = getChannel(device, kind, 1).id;
+        await createAlarmRule(account, device.id, { channelId, condition: "on", holdSec: 0, repeatMin: 0 });
+      }
+      await openDashboard(appPage, { account, device });
+    },
+  },
+  {
+    name: "dashboard-phone-offline",
+    beforeCapture: showWholeScreen,
+    async arrange(appPage) {
+      await openDashboard(appPage, { account: await signInSeededOwner(), device: { name: "Greenhouse east" } });
+      await appPage.disconnectNetwork();
+      await appPage.page.getByRole("switch", { disabled: true }).last().waitFor();
+    },
+  },
+  {
+    name: "dashboard-reconnecting",
+    async arrange(appPage) {
+      await openDashboard(appPage, await createColdRoom());
+      // A hidden page is in the state in which a resume starts.
+      await appPage.page.evaluate(() => {
+        Object.defineProperty(document, "visibilityState", { value: "hidden" });
+        document.dispatchEvent(new Event("visibilitychange"));
+      });
+      await appPage.page.getByText("Getting the latest state…").waitFor();
+    },
+  },
+  {
+    name: "dashboard-device-offline",
+    beforeCapture: showWholeScreen,
+    async arrange(appPage) {
+      const coldRoom = await createColdRoom();
+      await openDashboard(appPage, coldRoom);
+      await updateModule(coldRoom.device.serial, { online: false });
+      await appPage.page.getByText("This device is offline").waitFor();
+    },
+  },
+  {
+    name: "dashboard-long-texts",
+    beforeCapture: showWholeScreen,
+    async arrange(appPage) {
+      await openDashboard(appPage, await createDeviceWithLongTexts());
+      await appPage.page.getByRole("switch").last().click();
+      await appPage.page.getByText("Last operated by").waitFor();
+    },
+  },
+  {
+    name: "dashboard-never-connected",
+    beforeCapture: showWholeScreen,
+    async arrange(appPage) {
+      const account = await createAccount();
+      await openDashboard(appPage, { account, device: await createDevice(account, { online: false }) });
+    },
+  },
+  {
+    name: "dashboard-test-device",
+    async arrange({ page, launchApp }) {
+      await launchApp();
+      await page.getByRole("button", { name: "Try test device" }).click();
+      await page.getByText(/operated/).waitFor();
+    },
+  },
+  {
+    name: "dashboard-loading",
+    async arrange({ page, launchApp }) {
+      await page.route("**/api/v1/devices/*", () => undefined);
+      await launchApp({ account: await signInSeededOwner() });
+      await page.getByRole("button", { name: "Cold room 2" }).click();
+      await page.getByRole("progressbar", { name: "Loading" }).waitFor();
+    },
+  },
+  {
+    name: "dashboard-error",
+    async arrange({ page, launchApp }) {
+      await page.route("**/api/v1/devices/*", (route) => route.abort());
+      await launchApp({ account: await signInSeededOwner() });
+      await page.getByRole("button", { name: "Cold room 2" }).click();
+      await page.getByRole("button", { name: "Retry" }).waitFor();
+    },
+  },
+];

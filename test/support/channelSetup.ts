@@ -1,0 +1,29 @@
+import { unwrapResponse } from "../../src/protocol/api/apiClient";
+import type { Schemas } from "../../src/protocol/api/types";
+import type { TestUser } from "./backend";
+import { IR_PAYLOADS } from "./simulator";
+
+/** Adds an IR entry with the simulated appliance's code in each of `slots`. */
+export async function createIrEntry(
+  { api }: TestUser,
+  deviceId: string,
+  body: Schemas["CreateIrEntryRequest"],
+  slots: readonly Schemas["IrSlot"][] = [],
+) {
+  const entry = await unwrapResponse(api.POST("/api/v1/devices/{id}/channels", { params: { path: { id: deviceId } }, body }));
+  for (const slot of slots) {
+    await api.PUT("/api/v1/channels/{id}/ir-codes/{slot}", {
+      params: { path: { id: entry.id, slot } },
+      body: { payload: IR_PAYLOADS[slot] },
+    });
+  }
+  return entry;
+}
+
+export async function updateChannel({ api }: TestUser, channelId: string, body: Schemas["UpdateChannelRequest"]) {
+  await api.PATCH("/api/v1/channels/{id}", { params: { path: { id: channelId } }, body });
+}
+
+export async function starChannel({ api }: TestUser, channelId: string) {
+  await api.PUT("/api/v1/me/favorites/{id}", { params: { path: { id: channelId } } });
+}

@@ -1,0 +1,21 @@
+import { fireEvent, waitFor } from "@testing-library/react-native";
+
+import type { Device } from "../../src/protocol/api/types";
+import type { TestUser } from "./backend";
+import { renderApp } from "./renderApp";
+
+/** Launches the app, and resolves once the controls of `device` are enabled. */
+export async function openDashboard(account: TestUser, device: Device) {
+  return openFromButton(await renderApp({ account }), new RegExp(device.name));
+}
+
+/** Like `openDashboard`, for the test device on a fresh install. */
+export async function openTestDeviceDashboard() {
+  return openFromButton(await renderApp(), "Try test device");
+}
+
+async function openFromButton(app: Awaited<ReturnType<typeof renderApp>>, name: string | RegExp) {
+  fireEvent.press(await app.findByRole("button", { name }));
+  await waitFor(() => expect(app.getAllByRole("switch", { disabled: false })).toHaveLength(3));
+  return app;
+}

@@ -1,0 +1,101 @@
+import { createNavigationContainerRef, NavigationContainer, type ParamListBase } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import type { ComponentType } from "react";
+
+import { cacheDeviceState } from "../../src/app/live/cacheUpdates";
+import type { Connection } from "../../src/app/live/LiveConnection";
+import { ServicesProvider } from "../../src/app/services/ServicesProvider";
+import type { ChannelState, Command, Device, Schemas } from "../../src/protocol/api/types";
+import { ToastHost } from "../../src/ui/components/ToastHost";
+import { DashboardScreen } from "../../src/ui/screens/dashboard/DashboardScreen";
+import { FavoriteChannelsScreen } from "../../src/ui/screens/favorites/FavoriteChannelsScreen";
+import { buildCommand, type RouteHandler, STUB_API_URL, stubApiRoutes } from "./commandFixtures";
+import { createTestServices } from "./createTestServices";
+import { buildCredentials, buildDevice, buildDeviceStatus } from "./factories";
+import { renderComponent } from "./renderComponent";
+
+interface ChannelScreenOptions {
+  readonly device?: Partial<Device>;
+  readonly initialRouteName?: "Dashboard" | "Favorites";
+  readonly sessionStatus?: "signedIn" | "guest";
+  /** The fields of the response to each command. */
+  readonly commandReply?: Partial<Command>;
+  readonly routes?: Record<string, RouteHandler>;
+}
+
+const Stack = createNativeStackNavigator();
+const DESTINATION_NAMES = ["Home", "Device", "Devices", "ChannelEdit", "IrLearn", "WifiSetup"];
+const EMPTY_LIST = { items: [], nextCursor: null };
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] }));
+afterAll(() => jest.useRealTimers());
+
+/** The default is long enough for a raised button's delayed `onPress` and the request that it makes. */
+export function advanceTime(durationMs = 200) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressControl(role: "button" | "switch", name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+/** Renders the Dashboard and Favorites over a stubbed API and fake timers. Every other route is blank. */
+export async function renderChannelScreens(options: ChannelScreenOptions = {}) {
+  const { initialRouteName, sessionStatus = "signedIn", commandReply = { status: "done" } } = options;
+  const device = buildDevice(options.device);
+  const sentCommands: Schemas["CreateCommandRequest"][] = [];
+  stubApiRoutes({
+    "GET /devices/device-1": () => device,
+    "GET /devices": () => EMPTY_LIST,
+    "GET /alarms": () => EMPTY_LIST,
+    "GET /.*sparklines": () => EMPTY_LIST,
+    "GET /me/favorites": () => EMPTY_LIST,
+    "POST /devices/.+/commands": async (request) => {
+      const body = await request.json();
+      sentCommands.push(body);
+      return buildCommand({ ...body, ...commandReply });
+    },
+    ...options.routes,
+  });
+  const services = createTestServices({ apiUrl: STUB_API_URL });
+  services.sessionManager.session.set({ status: sessionStatus, credentials: buildCredentials() });
+  services.liveConnection.connection.set({ status: "live", liveSince: 0 });
+  const navigation = createNavigationContainerRef<ParamListBase>();
+
+  renderComponent(
+    <ServicesProvider services={services}>
+      <NavigationContainer ref={navigation}>
+        <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Dashboard">{() => <DashboardScreen deviceId={device.id} />}</Stack.Screen>
+          <Stack.Screen name="Favorites" component={FavoriteChannelsScreen as ComponentType} />
+          {DESTINATION_NAMES.map((name) => (
+            <Stack.Screen key={name} name={name}>
+              {() => null}
+            </Stack.Screen>
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+      <ToastHost />
+    </ServicesProvider>,
+  );
+  await advanceTime();
+  // The first responses mount components that have queries of their own.
+  await advanceTime();
+
+  /** Delivers a live event that, like a real one, has a new state object and time for every channel. */
+  async function emitReport(changesByChannelId: Record<string, Partial<ChannelState>>) {
+    const updatedAt = new Date().toISOString();
+    const channelStates = device.channels.map(({ id, state }) => ({ ...state, updatedAt, ...changesByChannelId[id] }));
+    const status = buildDeviceStatus({ revision: 2, lastSeen: updatedAt });
+    cacheDeviceState(services.queryClient, { deviceId: device.id, status, channelStates });
+    await advanceTime();
+  }
+
+  function setConnection(connection: Connection) {
+    act(() => services.liveConnection.connection.set(connection));
+  }
+
+  return { sentCommands, navigation, emitReport, setConnection };
+}

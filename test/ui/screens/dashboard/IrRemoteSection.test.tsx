@@ -1,0 +1,50 @@
+import { screen } from "@testing-library/react-native";
+
+import type { Schemas } from "../../../../src/protocol/api/types";
+import { buildChannel } from "../../../support/factories";
+import { pressControl, renderChannelScreens } from "../../../support/renderChannelScreens";
+
+function buildCooler(slots: Schemas["IrSlot"][], overrides: Parameters<typeof buildChannel>[0] = {}) {
+  const irCodes = slots.map((slot) => ({ slot, learnedAt: "2027-01-08T14:32:00Z" }));
+  return buildChannel({ kind: "ir", name: "Cooler", onText: "Cooling", irCodes, ...overrides });
+}
+
+it.each([
+  [{ linkedCtIndex: 1, state: { on: true, value: 1, linkedCurrent: 0.52 } }, "Cooling · drawing 0.52 A"],
+  [{ linkedCtIndex: 1, state: { on: null, value: null } }, "Unknown · no sensor reading"],
+  [{ linkedCtIndex: null, state: { on: null, value: null } }, "Unknown · no sensor linked"],
+])("describes %j as %p", async (overrides, expectedText) => {
+  await renderChannelScreens({ device: { channels: [buildCooler(["toggle"], overrides)] } });
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each(["off", "toggle"] as const)("sends Off with a code in the %s slot", async (slot) => {
+  const { sentCommands } = await renderChannelScreens({ device: { channels: [buildCooler([slot])] } });
+  await pressControl("button", "Turn Cooler off");
+  expect(sentCommands).toMatchObject([{ type: "irSend", value: 0 }]);
+});
+
+it("leads to IR Learn from a button with no usable code", async () => {
+  const { navigation, sentCommands } = await renderChannelScreens({ device: { channels: [buildCooler(["on"])] } });
+  await pressControl("button", "Turn Cooler off");
+  expect(navigation.getCurrentRoute()).toMatchObject({ name: "IrLearn", params: { slot: "off" } });
+  expect(sentCommands).toEqual([]);
+});
+
+it("leads from the empty section to the editor of a new remote", async () => {
+  const { navigation } = await renderChannelScreens();
+  expect(screen.getByText("No remotes yet")).toBeOnTheScreen();
+  await pressControl("button", "Add remote");
+  expect(navigation.getCurrentRoute()).toMatchObject({ name: "ChannelEdit", params: { deviceId: "device-1" } });
+});
+
+it("disables Add remote at 10 remotes", async () => {
+  const channels = Array.from({ length: 10 }, (_, index) => buildCooler([], { id: `ir-${index}`, index }));
+  await renderChannelScreens({ device: { channels } });
+  expect(screen.getByRole("button", { name: "Add remote" })).toBeDisabled();
+});
+
+it("has no Add remote on the test device", async () => {
+  await renderChannelScreens({ device: { isShared: true, channels: [buildCooler(["toggle"])] } });
+  expect(screen.queryByRole("button", { name: "Add remote" })).toBeNull();
+});
