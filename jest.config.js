@@ -30,7 +30,7 @@ function createUnitProject(platform) {
   return createProject(platform, {
     displayName: platform,
     testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
-    testPathIgnorePatterns: ["<rootDir>/test/acceptance/", "<rootDir>/test/browser/"],
+    testPathIgnorePatterns: ["<rootDir>/test/acceptance/", "<rootDir>/test/browser/", "<rootDir>/test/bundles/"],
   });
 }
 
