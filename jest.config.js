@@ -1,5 +1,7 @@
 // Expo's own fetch needs its native module. This selects the global one, which under Jest is Node's.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
+// Tests run in one time zone on every machine. This one differs from UTC, and has 23- and 25-hour days.
+process.env.TZ = "Europe/Berlin";
 
 const UNTRANSPILED_PACKAGES = [
   "react-native",
