@@ -1,3 +1,5 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+
 import { useDevice } from "../devices/deviceQueries";
 import { useServices } from "../services/ServicesProvider";
 import { useStore } from "../services/Store";
@@ -18,9 +20,20 @@ export function useConnection(): Connection {
   return useStore(useServices().liveConnection.connection);
 }
 
+/** Whether a query's data arrived over the current connection. */
+export function useIsFresh({ isSuccess, dataUpdatedAt }: Pick<UseQueryResult, "isSuccess" | "dataUpdatedAt">): boolean {
+  const connection = useConnection();
+  return connection.status === "live" && isSuccess && dataUpdatedAt >= connection.liveSince;
+}
+
 export function useDeviceConnection(deviceId: string): DeviceConnection {
   const connection = useConnection();
   const { data: device, dataUpdatedAt, isSuccess } = useDevice(deviceId);
-  const isFresh = connection.status === "live" && isSuccess && dataUpdatedAt >= connection.liveSince;
-  return { status: connection.status, lastUpdatedAt: dataUpdatedAt, isFresh, canControl: isFresh && device.online };
+  const isFresh = useIsFresh({ isSuccess, dataUpdatedAt });
+  return {
+    status: connection.status,
+    lastUpdatedAt: dataUpdatedAt,
+    isFresh,
+    canControl: isFresh && device?.online === true,
+  };
 }

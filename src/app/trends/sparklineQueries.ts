@@ -16,6 +16,7 @@ interface SparklineBar {
 
 /** One bar per hour for the last 24 hours, oldest first. Null is a gap. */
 export type BarsByChannelId = Readonly<Record<string, readonly (SparklineBar | null)[]>>;
+type BarsByDeviceId = BarsByChannelId;
 
 export function useDeviceSparklines(deviceId: string): UseQueryResult<BarsByChannelId> {
   const { api } = useServices();
@@ -36,6 +37,20 @@ export function useFavoriteSparklines(): UseQueryResult<BarsByChannelId> {
     select: indexBarsByChannelId,
     refetchInterval: REFETCH_INTERVAL_MS,
   });
+}
+
+export function useTemperatureSparklines(): UseQueryResult<BarsByDeviceId> {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: queryKeys.sparklines,
+    queryFn: () => unwrapResponse(api.GET("/api/v1/sparklines")),
+    select: indexBarsByDeviceId,
+    refetchInterval: REFETCH_INTERVAL_MS,
+  });
+}
+
+function indexBarsByDeviceId({ items }: Schemas["SparklineListResponse"]): BarsByDeviceId {
+  return Object.fromEntries(items.map(({ deviceId, bars }) => [deviceId, bars.map(toSparklineBar)]));
 }
 
 function indexBarsByChannelId({ items }: Schemas["SparklineListResponse"]): BarsByChannelId {
