@@ -1,8 +1,10 @@
 import type { Alarm } from "../../protocol/api/types";
 import { appendUnit, formatNumber } from "../format/numbers";
 
+type AlarmTerms = Pick<Alarm, "kind" | "channel" | "condition" | "threshold" | "unit">;
+
 /** "Room temp above 8 °C", "Door: Open" or "Device offline". */
-export function formatAlarmTitle({ kind, channel, condition, threshold, unit }: Alarm): string {
+export function formatAlarmTitle({ kind, channel, condition, threshold, unit }: AlarmTerms): string {
   if (kind === "deviceOffline") return "Device offline";
   const { name = "Deleted channel", onText = "On", offText = "Off" } = channel ?? {};
   if (kind === "sensorFault") return `${name} has no reading`;

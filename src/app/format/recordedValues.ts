@@ -1,0 +1,13 @@
+import type { ChannelSummary } from "../../protocol/api/types";
+import { getDecimalCount } from "./channelValues";
+import { appendUnit, formatFixedNumber } from "./numbers";
+
+/** The channel's scale says nothing about a value in an earlier unit, so that value's own magnitude decides. */
+export function getRecordedDecimalCount(channel: ChannelSummary, value: number, unit: string): number {
+  return getDecimalCount(unit === channel.unit ? channel : { kind: channel.kind, scaleMax: value || undefined });
+}
+
+/** A past value in the unit that the channel had at its time: "8.4 °C". */
+export function formatRecordedValue(channel: ChannelSummary, value: number, unit: string): string {
+  return appendUnit(formatFixedNumber(value, getRecordedDecimalCount(channel, value, unit)), unit);
+}
