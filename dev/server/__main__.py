@@ -1,6 +1,7 @@
 """Runs the API, the scheduler, the worker and the simulator on a seeded database."""
 
 import argparse
+import os
 import signal
 import sys
 from contextlib import ExitStack, closing
@@ -9,14 +10,16 @@ from tempfile import TemporaryDirectory
 from types import FrameType
 
 from dev.server.broker import declare_queues
+from dev.server.child_process import ChildProcess
 from dev.server.database import create_database_if_missing, create_temporary_database
 from dev.server.environment import DevSettings, export_server_environment, load_dev_settings
 from dev.server.errors import DevServerError
 from dev.server.gateways import create_dev_gateways
+from dev.server.ports import check_port_is_free
 from dev.server.seed.database import seed_database_if_empty
 from dev.server.simulator_state import load_modules
 from dev.server.summary import format_summary
-from dev.server.supervisor import Supervisor, check_port_is_free
+from dev.server.supervisor import Supervisor
 from dev.simulator.runner import Simulator, run_simulator
 from dev.simulator.servers import LOOPBACK_HOST
 from farpanel.domain.clock import get_utc_now
@@ -25,6 +28,12 @@ from farpanel.services.context import ServiceContextFactory
 from farpanel.settings import load_settings
 
 STOP_SIGNALS = (signal.SIGINT, signal.SIGTERM, signal.SIGHUP)
+PYTHON_ARGUMENTS_BY_PROCESS = {
+    # gevent must patch the standard library before any other import.
+    "API": ["-m", "gevent.monkey", "--module", "dev.server.processes.api"],
+    "scheduler": ["-m", "dev.server.processes.scheduler"],
+    "worker": ["-m", "dev.server.processes.worker"],
+}
 
 
 def main() -> None:
@@ -63,7 +72,7 @@ def _handle_stop_signal(signal_number: int, frame: FrameType | None) -> None:
 
 
 def _create_temporary_settings(dev_settings: DevSettings, exit_stack: ExitStack) -> DevSettings:
-    database_url = exit_stack.enter_context(create_temporary_database(dev_settings.database_url))
+    database_url = exit_stack.enter_context(create_temporary_database())
     directory = Path(exit_stack.enter_context(TemporaryDirectory(prefix="farpanel-")))
     return dev_settings.model_copy(
         update={"database_url": database_url, "file_storage_directory": directory, "listen_host": LOOPBACK_HOST}
@@ -82,13 +91,17 @@ def _start_simulator(dev_settings: DevSettings, exit_stack: ExitStack) -> Simula
     )
 
 
+def _create_process(name: str) -> ChildProcess:
+    return ChildProcess(name, [sys.executable, *PYTHON_ARGUMENTS_BY_PROCESS[name]], os.environ)
+
+
 def _run_server(dev_settings: DevSettings, simulator: Simulator) -> None:
     export_server_environment(dev_settings, simulator.url, simulator.smtp_port)
     settings = load_settings()
     with closing(Supervisor(f"{dev_settings.api_url}/health")) as supervisor:
-        supervisor.start_process("API")
+        supervisor.start_process(_create_process("API"))
         declare_queues(settings.broker_url)
-        supervisor.start_process("worker")
+        supervisor.start_process(_create_process("worker"))
         context_factory = ServiceContextFactory(settings, create_dev_gateways(settings), get_utc_now)
         with context_factory.open_context() as context:
             seed_database_if_empty(context)
@@ -96,7 +109,7 @@ def _run_server(dev_settings: DevSettings, simulator: Simulator) -> None:
             load_modules(context, simulator.registry)
         context_factory.engine.dispose()
         # The modules report first, so that a restart raises no offline alarms.
-        supervisor.start_process("scheduler")
+        supervisor.start_process(_create_process("scheduler"))
         supervisor.wait_until_healthy()
         print(format_summary(dev_settings), flush=True)
         supervisor.monitor_processes()

@@ -9,6 +9,7 @@ from psycopg import sql
 from sqlalchemy import URL, make_url
 from sqlalchemy.exc import ArgumentError
 
+from dev.server.environment import load_dev_settings
 from dev.server.errors import DevServerError
 
 MAINTENANCE_DATABASE = "postgres"
@@ -26,10 +27,10 @@ def create_database_if_missing(database_url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database(server_url: str) -> Iterator[str]:
-    """Yield the URL of a new database on the server of `server_url`, and drop it on exit."""
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of a new database on the server of DATABASE_URL, and drop it on exit."""
     database_name = f"farpanel_temporary_{uuid4().hex}"
-    url = _parse_url(server_url).set(database=database_name)
+    url = _parse_url(load_dev_settings().database_url).set(database=database_name)
     database_url = url.render_as_string(hide_password=False)
     create_database_if_missing(database_url)
     try:

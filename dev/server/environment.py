@@ -41,7 +41,13 @@ def load_dev_settings() -> DevSettings:
 
 def export_server_environment(dev_settings: DevSettings, simulator_url: str, smtp_port: int) -> None:
     """Complete `os.environ` for `load_settings`, in this process and its children."""
-    defaults = {
+    defaults = create_default_variables(dev_settings, simulator_url, smtp_port)
+    os.environ.update({name: value for name, value in defaults.items() if not os.environ.get(name)})
+    os.environ.update({name.upper(): str(value) for name, value in dev_settings})
+
+
+def create_default_variables(dev_settings: DevSettings, simulator_url: str, smtp_port: int) -> dict[str, str]:
+    return {
         "SECRET_KEY": "development-secret-key-that-protects-nothing",
         "BROKER_URL": f"sqla+postgresql+psycopg://{dev_settings.database_url.partition('://')[2]}",
         "RELAY_SERVER_URL": simulator_url,
@@ -58,5 +64,3 @@ def export_server_environment(dev_settings: DevSettings, simulator_url: str, smt
         "LOG_LEVEL": "WARNING",
         "SCHEDULER_ALARM_DELAY_SECONDS": "0",
     }
-    os.environ.update({name: value for name, value in defaults.items() if not os.environ.get(name)})
-    os.environ.update({name.upper(): str(value) for name, value in dev_settings})

@@ -1,6 +1,7 @@
 import pytest
 from sqlalchemy import text
 
+from dev.server.database import create_temporary_database
 from dev.server.fakes import FakeMailGateway, FakePushGateway, FakeRelayServerGateway, LocalFileStorage
 from farpanel.api.context import get_context_factory
 from farpanel.factory import create_app
@@ -9,7 +10,6 @@ from farpanel.migration import migrate_database
 from farpanel.models import Base
 from tests.support.api_client import ApiClient
 from tests.support.clock import FakeClock
-from tests.support.database import create_temporary_database
 from tests.support.device_view import DeviceView
 from tests.support.factory import Factory
 from tests.support.relay_events import WebhookClient

@@ -1,4 +1,3 @@
-import signal
 import socket
 
 from flask_cors import CORS
@@ -14,8 +13,6 @@ PREFLIGHT_MAX_AGE_SECONDS = 600
 
 
 def main() -> None:
-    # Ctrl+C reaches every process of the terminal, and this one needs no cleanup or traceback.
-    signal.signal(signal.SIGINT, signal.SIG_DFL)
     settings, dev_settings = load_settings(), load_dev_settings()
     configure_logging(settings.log_level)
     app = create_app(settings, create_dev_gateways(settings))

@@ -1,8 +1,8 @@
 from sqlalchemy import inspect
 
+from dev.server.database import create_temporary_database
 from farpanel.api.context import get_context_factory
 from farpanel.factory import create_app
-from tests.support.database import create_temporary_database
 from tests.support.settings import create_test_settings
 
 

@@ -3,20 +3,16 @@ import signal
 import socket
 import subprocess
 import sys
-from contextlib import ExitStack, contextmanager
+from contextlib import contextmanager
 from pathlib import Path
 
 import httpx
 
+from dev.server.ports import find_free_ports
 from dev.server.summary import READY_LINE
 from dev.simulator.servers import LOOPBACK_HOST
 
 REPOSITORY_ROOT = Path(__file__).parents[3]
-
-
-def find_free_ports(count):
-    with ExitStack() as stack:
-        return [stack.enter_context(socket.create_server((LOOPBACK_HOST, 0))).getsockname()[1] for _ in range(count)]
 
 
 @contextmanager

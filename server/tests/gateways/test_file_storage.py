@@ -2,9 +2,8 @@ from io import BytesIO
 
 import httpx
 import pytest
-from moto.server import create_backend_app
 
-from dev.simulator.servers import run_http_server
+from dev.cluster.object_store import run_object_store
 from farpanel.gateways.file_storage import FileStorageError, S3FileStorage
 
 BUCKET = "exports"
@@ -12,8 +11,7 @@ BUCKET = "exports"
 
 @pytest.fixture(scope="module")
 def s3_url():
-    with run_http_server(create_backend_app("s3")) as url:
-        httpx.put(f"{url}/{BUCKET}").raise_for_status()
+    with run_object_store(BUCKET) as url:
         yield url
 
 

@@ -1,28 +1,27 @@
 """Clients connect to a gunicorn process. The tests write through the in-process application, on the same database."""
 
-import socket
+from contextlib import closing
 
-import httpx
 import pytest
 
+from dev.cluster.entry_points import create_api_command, create_environment
+from dev.server.child_process import ChildProcess
+from dev.server.ports import find_free_ports
+from dev.server.supervisor import Supervisor
 from farpanel.domain.clock import get_utc_now
 from tests.support.live_client import LiveClient
-from tests.support.server_processes import run_server_process
 from tests.support.settings import create_test_settings
-
-STARTUP_TIMEOUT_SECONDS = 60
 
 
 @pytest.fixture(scope="session")
 def server_url(database_url):
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        url = f"http://127.0.0.1:{listener.getsockname()[1]}"
-        options = ["--config=python:farpanel.gunicorn_config", f"--bind=fd://{listener.fileno()}", "--workers=1"]
-        with run_server_process(
-            create_test_settings(database_url), ["gunicorn", *options], pass_fds=[listener.fileno()]
-        ):
-            httpx.get(f"{url}/api/v1/health", timeout=STARTUP_TIMEOUT_SECONDS)
-            yield url
+    [port] = find_free_ports(1)
+    url = f"http://127.0.0.1:{port}"
+    environment = create_environment(create_test_settings(database_url))
+    with closing(Supervisor(f"{url}/api/v1/health")) as supervisor:
+        supervisor.start_process(ChildProcess("API", create_api_command(port, worker_count=1), environment))
+        supervisor.wait_until_api_responds()
+        yield url
 
 
 @pytest.fixture
