@@ -81,15 +81,16 @@ export function getChannel(device: Device, kind: ChannelKind, index = 0) {
   return channel;
 }
 
+export function createInvitation(owner: TestUser, deviceId: string, email: string) {
+  return unwrapResponse(
+    owner.api.POST("/api/v1/devices/{id}/invitations", { params: { path: { id: deviceId } }, body: { email } }),
+  );
+}
+
 /** Creates an account that accepts an invitation to the device. */
 export async function addOperator(owner: TestUser, deviceId: string, displayName = "Night shift") {
   const operator = await createAccount({ displayName });
-  const invitation = await unwrapResponse(
-    owner.api.POST("/api/v1/devices/{id}/invitations", {
-      params: { path: { id: deviceId } },
-      body: { email: operator.email },
-    }),
-  );
+  const invitation = await createInvitation(owner, deviceId, operator.email);
   await operator.api.POST("/api/v1/invitations/{id}/accept", { params: { path: { id: invitation.id } } });
   return operator;
 }

@@ -1,9 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { storageKeys } from "../../src/storage/storageKeys";
-import { createAccount, createDevice } from "../support/backend";
-import { renderApp } from "../support/renderApp";
-import { waitUntil } from "../support/waitUntil";
+import { storageKeys } from "../../../src/storage/storageKeys";
+import { createAccount, createDevice } from "../../support/backend";
+import { renderApp } from "../../support/renderApp";
+import { waitUntil } from "../../support/waitUntil";
 
 it("opens the device list for a stored account", async () => {
   await renderApp({ account: await createAccount() });

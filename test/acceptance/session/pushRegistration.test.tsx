@@ -1,13 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { FakePushGateway } from "../../dev/app/FakePushGateway";
-import { setAppState } from "../support/appState";
-import { createAccount, createAlarmRule, createDevice, getChannel, type TestUser } from "../support/backend";
-import { MemoryStorage } from "../support/MemoryStorage";
-import { renderApp } from "../support/renderApp";
-import { listPushes } from "../support/simulator";
-import { createStorageItems, type InstallOptions } from "../support/storageItems";
-import { waitUntil } from "../support/waitUntil";
+import { FakePushGateway } from "../../../dev/app/FakePushGateway";
+import { setAppState } from "../../support/appState";
+import { createAccount, createAlarmRule, createDevice, getChannel, type TestUser } from "../../support/backend";
+import { MemoryStorage } from "../../support/MemoryStorage";
+import { renderApp } from "../../support/renderApp";
+import { listPushes } from "../../support/simulator";
+import { createStorageItems, type InstallOptions } from "../../support/storageItems";
+import { waitUntil } from "../../support/waitUntil";
 
 async function raiseAlarm(owner: TestUser) {
   const device = await createDevice(owner, { reportOverrides: { temp: 9 } });

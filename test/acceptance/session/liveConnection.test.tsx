@@ -1,12 +1,12 @@
 import { renderHook, waitFor } from "@testing-library/react-native";
 
-import { useDevice } from "../../src/app/devices/deviceQueries";
-import { useDeviceConnection } from "../../src/app/live/useConnection";
-import { ServicesProvider } from "../../src/app/services/ServicesProvider";
-import { setAppState } from "../support/appState";
-import { createAccount, createDevice, waitForDevice } from "../support/backend";
-import { renderApp } from "../support/renderApp";
-import { updateModule } from "../support/simulator";
+import { useDevice } from "../../../src/app/devices/deviceQueries";
+import { useDeviceConnection } from "../../../src/app/live/useConnection";
+import { ServicesProvider } from "../../../src/app/services/ServicesProvider";
+import { setAppState } from "../../support/appState";
+import { createAccount, createDevice, waitForDevice } from "../../support/backend";
+import { renderApp } from "../../support/renderApp";
+import { updateModule } from "../../support/simulator";
 
 async function observeLiveDevice() {
   const account = await createAccount();
