@@ -20,6 +20,34 @@ const iosBuildProperties = isFirebaseConfigured
   ? { useFrameworks: "static", forceStaticLinking: ["RNFBApp", "RNFBCrashlytics"] }
   : { useFrameworks: "dynamic" };
 
+const UNUSED_ANDROID_PERMISSIONS = [
+  // From the project template and expo-file-system.
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  // From expo-notifications, for scheduled local notifications.
+  "android.permission.RECEIVE_BOOT_COMPLETED",
+  // From the install referrer library of expo-application.
+  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+  // From ShortcutBadger, which expo-notifications calls only to set a badge count.
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
+
 const config: ExpoConfig = {
   name: "Farpanel",
   slug: "farpanel",
@@ -38,12 +66,7 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/images/adaptive-icon-monochrome.png",
       backgroundColor: ACCENT_COLOR,
     },
-    blockedPermissions: [
-      "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
-      "android.permission.SYSTEM_ALERT_WINDOW",
-      "android.permission.RECEIVE_BOOT_COMPLETED",
-    ],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,

@@ -7,9 +7,22 @@ import type { PushGateway, PushMessage, PushPermission, PushToken } from "./Push
 // The server names this channel in every Android push.
 const ALARM_CHANNEL_ID = "alarms";
 
+const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: true,
+  shouldSetBadge: false,
+};
+
 /** Receives pushes from APNs and FCM directly, with no hosted push service in between. */
 export class SystemPushGateway implements PushGateway {
   private registeredToken: string | null = null;
+
+  constructor() {
+    // With no handler, a push that arrives in the foreground is dropped. Pushes also arrive before `register`, and
+    // after the session has expired.
+    Notifications.setNotificationHandler({ handleNotification: () => Promise.resolve(FOREGROUND_BEHAVIOR) });
+  }
 
   async getPermission(): Promise<PushPermission> {
     // Android lets the user turn one channel off while the app's permission stays granted.
@@ -40,21 +53,11 @@ export class SystemPushGateway implements PushGateway {
 
   async register({ token }: PushToken): Promise<void> {
     this.registeredToken = token;
-    Notifications.setNotificationHandler({
-      handleNotification: () =>
-        Promise.resolve({
-          shouldShowBanner: true,
-          shouldShowList: true,
-          shouldPlaySound: true,
-          shouldSetBadge: false,
-        }),
-    });
     await createAlarmChannel();
   }
 
   async unregister({ token }: PushToken): Promise<void> {
     if (this.registeredToken === token) this.registeredToken = null;
-    Notifications.setNotificationHandler(null);
     await Notifications.dismissAllNotificationsAsync();
     await Notifications.unregisterForNotificationsAsync();
   }

@@ -7,13 +7,14 @@ import { ActionConfirmationDialog, type ConfirmedAction } from "./ActionConfirma
 interface ConfirmedActionRowProps extends ConfirmedAction {
   readonly label: string;
   readonly icon?: IconName;
+  readonly disabled?: boolean;
 }
 
-export function ConfirmedActionRow({ label, icon, ...action }: ConfirmedActionRowProps) {
+export function ConfirmedActionRow({ label, icon, disabled, ...action }: ConfirmedActionRowProps) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <DestructiveRow label={label} icon={icon} onPress={() => setIsConfirming(true)} />
+      <DestructiveRow label={label} icon={icon} disabled={disabled} onPress={() => setIsConfirming(true)} />
       <ActionConfirmationDialog {...action} visible={isConfirming} onClose={() => setIsConfirming(false)} />
     </>
   );

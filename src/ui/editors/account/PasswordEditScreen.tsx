@@ -26,12 +26,8 @@ export function PasswordEditScreen({ navigation, route }: RootScreenProps<"Passw
     <ScreenLayout header={<ScreenHeader {...headerTexts} onBack={navigation.goBack} />}>
       <FormContainer>
         <Banner message="Saving signs you out on your other phones. They get no alarms until you sign in again." />
-        <NewPasswordField
-          {...form.getFieldProps("newPassword")}
-          label="New password"
-          onSubmitEditing={reauthentication ? undefined : form.submit}
-        />
         {reauthentication && <ReauthenticationFields reauthentication={reauthentication} form={form} />}
+        <NewPasswordField {...form.getFieldProps("newPassword")} label="New password" onSubmitEditing={form.submit} />
         <SubmitButton form={form} label="Save password" />
       </FormContainer>
       <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />

@@ -11,6 +11,7 @@ import {
 } from "../../../app/deviceSetup/deviceValidation";
 import { normalizeText, validateText } from "../../../app/forms/textInput";
 import { useForm } from "../../../app/forms/useForm";
+import { useIsOffline } from "../../../app/live/useIsOffline";
 import { CodeField } from "../../components/CodeField";
 import { FormContainer } from "../../components/FormContainer";
 import { ScreenHeader } from "../../components/ScreenHeader";
@@ -18,11 +19,13 @@ import { ScreenLayout } from "../../components/ScreenLayout";
 import { SubmitButton } from "../../components/SubmitButton";
 import { TextField } from "../../components/TextField";
 import type { RootScreenProps } from "../../navigation/routes";
+import { ChangesOfflineBanner } from "../ChangesOfflineBanner";
 import { UnsavedChangesGuard } from "../UnsavedChangesGuard";
 import { ModuleLabelCard } from "./ModuleLabelCard";
 
 export function AddDeviceScreen({ navigation }: RootScreenProps<"AddDevice">) {
   const claimDevice = useClaimDevice();
+  const isOffline = useIsOffline();
   const pairingCodeRef = useRef<TextInput>(null);
   const nameRef = useRef<TextInput>(null);
   const form = useForm({
@@ -43,6 +46,7 @@ export function AddDeviceScreen({ navigation }: RootScreenProps<"AddDevice">) {
   return (
     <ScreenLayout header={<ScreenHeader title="Add device" subtitle="Step 1 of 2" onBack={navigation.goBack} />}>
       <FormContainer>
+        <ChangesOfflineBanner />
         <ModuleLabelCard />
         <TextField
           {...form.getFieldProps("serial")}
@@ -75,7 +79,7 @@ export function AddDeviceScreen({ navigation }: RootScreenProps<"AddDevice">) {
           returnKeyType="done"
           onSubmitEditing={form.submit}
         />
-        <SubmitButton form={form} label="Add device" />
+        <SubmitButton form={form} label="Add device" disabled={isOffline} />
       </FormContainer>
       <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
     </ScreenLayout>

@@ -3,7 +3,7 @@ import { setStringAsync } from "expo-clipboard";
 
 import { formatConnection } from "../../../app/deviceSetup/wifiMessages";
 import { formatDeviceStatus } from "../../../app/format/deviceStatus";
-import { useConnection } from "../../../app/live/useConnection";
+import { useIsOffline } from "../../../app/live/useIsOffline";
 import { ROLE_LABELS } from "../../../app/members/memberQueries";
 import { useCurrentTime } from "../../../app/time/useCurrentTime";
 import type { Device } from "../../../protocol/api/types";
@@ -45,9 +45,8 @@ export function DeviceConnectionSection({ device }: { readonly device: Device })
 
 function StatusRow({ device }: { readonly device: Device }) {
   const now = useCurrentTime();
-  const { status } = useConnection();
-  if (status === "offline")
-    return <ListRow icon="help" title="Status" subtitle="Unknown while this phone is offline" />;
+  const isOffline = useIsOffline();
+  if (isOffline) return <ListRow icon="help" title="Status" subtitle="Unknown while this phone is offline" />;
   if (device.online) return <ListRow icon="cloud_done" iconTone="success" title="Status" subtitle="Online" />;
   return <ListRow icon="cloud_off" iconTone="warning" title="Status" subtitle={formatDeviceStatus(device, now)} />;
 }

@@ -5,6 +5,7 @@ import { MAX_DEVICE_NAME_LENGTH, validateDeviceName } from "../../../app/deviceS
 import { getRemovalTexts } from "../../../app/deviceSetup/removalTexts";
 import { normalizeText } from "../../../app/forms/textInput";
 import { useForm } from "../../../app/forms/useForm";
+import { useIsOffline } from "../../../app/live/useIsOffline";
 import type { Device } from "../../../protocol/api/types";
 import { Banner } from "../../components/Banner";
 import { FormContainer } from "../../components/FormContainer";
@@ -15,6 +16,7 @@ import { showToast } from "../../components/showToast";
 import { TextField } from "../../components/TextField";
 import type { RootScreenProps } from "../../navigation/routes";
 import { SPACING } from "../../theme/metrics";
+import { ChangesOfflineBanner } from "../ChangesOfflineBanner";
 import { ConfirmedActionRow } from "../ConfirmedActionRow";
 import { UnsavedChangesGuard } from "../UnsavedChangesGuard";
 import { DeviceAboutSection, DeviceConnectionSection } from "./DeviceDetails";
@@ -42,9 +44,12 @@ function DeviceSettingsEditor({ navigation, device }: ScreenProps & { readonly d
     validate: ({ name }) => ({ name: validateDeviceName(name) }),
     onSubmit: ({ name }) => renameDevice.mutateAsync(normalizeText(name), { onSuccess: () => navigation.goBack() }),
   });
+  const isOffline = useIsOffline();
   const isOwner = device.role === "owner";
   const { successMessage, ...removalTexts } = getRemovalTexts(device);
-  const saveButton = isOwner && <HeaderTextButton label="Save" busy={form.isSubmitting} onPress={form.submit} />;
+  const saveButton = isOwner && (
+    <HeaderTextButton label="Save" disabled={isOffline} busy={form.isSubmitting} onPress={form.submit} />
+  );
 
   function handleRemoval(): void {
     navigation.popToTop();
@@ -56,6 +61,7 @@ function DeviceSettingsEditor({ navigation, device }: ScreenProps & { readonly d
       header={<ScreenHeader title={TITLE} subtitle={device.name} onBack={navigation.goBack} actions={saveButton} />}
     >
       <FormContainer>
+        <ChangesOfflineBanner />
         {isOwner ? (
           <TextField
             {...form.getFieldProps("name")}
@@ -77,6 +83,7 @@ function DeviceSettingsEditor({ navigation, device }: ScreenProps & { readonly d
             <ConfirmedActionRow
               {...removalTexts}
               icon={isOwner ? "delete" : "logout"}
+              disabled={isOffline}
               onConfirm={() => removeDevice.mutateAsync(undefined, { onSuccess: handleRemoval })}
             />
           </View>

@@ -8,6 +8,7 @@ import type { Device } from "../../../protocol/api/types";
 import { Banner } from "../../components/Banner";
 import { SkeletonList } from "../../components/SkeletonList";
 import { SubmitButton } from "../../components/SubmitButton";
+import { ChangesOfflineBanner } from "../ChangesOfflineBanner";
 import { SetupModeSteps } from "./SetupModeSteps";
 import { WifiFields } from "./WifiFields";
 import { WifiPendingCard } from "./WifiPendingCard";
@@ -36,11 +37,8 @@ export function WifiFormBody({ device, form, progress }: WifiFormBodyProps) {
   }
   return (
     <>
-      {status === "offline" ? (
-        <Banner tone="warning" icon="wifi_off" title="No connection" message="You can send once you’re back online." />
-      ) : (
-        !device.online && <SetupModeSteps hasConnected={device.lastSeen !== null} />
-      )}
+      <ChangesOfflineBanner />
+      {status !== "offline" && !device.online && <SetupModeSteps hasConnected={device.lastSeen !== null} />}
       <WifiFields form={form} canSend={canControl} />
       {progress && (
         <Banner

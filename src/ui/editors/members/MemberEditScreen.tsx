@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useDeviceSummary } from "../../../app/devices/useDeviceSummary";
+import { useIsOffline } from "../../../app/live/useIsOffline";
 import { ROLE_LABELS, useMembers, useRemoveMember } from "../../../app/members/memberQueries";
 import type { Member } from "../../../protocol/api/types";
 import { ChoiceChips, type ChoiceOption } from "../../components/ChoiceChips";
@@ -13,6 +14,7 @@ import { ScreenLayout } from "../../components/ScreenLayout";
 import { Subtitle } from "../../components/Subtitle";
 import type { RootScreenProps } from "../../navigation/routes";
 import { SPACING } from "../../theme/metrics";
+import { ChangesOfflineBanner } from "../ChangesOfflineBanner";
 import { ConfirmedActionRow } from "../ConfirmedActionRow";
 import { MemberRow } from "./MemberRow";
 import { OwnershipTransferForm } from "./OwnershipTransferForm";
@@ -64,8 +66,10 @@ interface MemberEditorProps {
 
 function MemberEditor({ deviceId, member, onRemove }: MemberEditorProps) {
   const [role, setRole] = useState(member.role);
+  const isOffline = useIsOffline();
   return (
     <>
+      <ChangesOfflineBanner />
       <ListGroup>
         <MemberRow member={member} />
       </ListGroup>
@@ -78,6 +82,7 @@ function MemberEditor({ deviceId, member, onRemove }: MemberEditorProps) {
           <ConfirmedActionRow
             label="Remove member"
             icon="person_remove"
+            disabled={isOffline}
             title={`Remove ${member.displayName}?`}
             consequence="They lose access and stop getting this device’s alarms at once. You can invite them again."
             confirmLabel="Remove"

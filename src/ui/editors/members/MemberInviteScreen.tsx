@@ -1,6 +1,7 @@
 import { normalizeEmail, validateEmail } from "../../../app/account/accountValidation";
 import { useDeviceSummary } from "../../../app/devices/useDeviceSummary";
 import { useForm } from "../../../app/forms/useForm";
+import { useIsOffline } from "../../../app/live/useIsOffline";
 import { useCreateInvitation } from "../../../app/members/invitationQueries";
 import { EmailField } from "../../components/EmailField";
 import { FormContainer } from "../../components/FormContainer";
@@ -12,12 +13,14 @@ import { SectionHeader } from "../../components/SectionHeader";
 import { showToast } from "../../components/showToast";
 import { SubmitButton } from "../../components/SubmitButton";
 import type { RootScreenProps } from "../../navigation/routes";
+import { ChangesOfflineBanner } from "../ChangesOfflineBanner";
 import { UnsavedChangesGuard } from "../UnsavedChangesGuard";
 
 export function MemberInviteScreen({ navigation, route }: RootScreenProps<"MemberInvite">) {
   const { deviceId } = route.params;
   const deviceName = useDeviceSummary(deviceId)?.name;
   const createInvitation = useCreateInvitation(deviceId);
+  const isOffline = useIsOffline();
   const form = useForm({
     initialValues: { email: "" },
     validate: ({ email }) => ({ email: validateEmail(email) }),
@@ -33,6 +36,7 @@ export function MemberInviteScreen({ navigation, route }: RootScreenProps<"Membe
   return (
     <ScreenLayout header={<ScreenHeader title="Invite a member" subtitle={deviceName} onBack={navigation.goBack} />}>
       <FormContainer>
+        <ChangesOfflineBanner />
         <EmailField
           {...form.getFieldProps("email")}
           hint="They sign in with this address and accept within 7 days."
@@ -41,7 +45,7 @@ export function MemberInviteScreen({ navigation, route }: RootScreenProps<"Membe
           returnKeyType="send"
           onSubmitEditing={form.submit}
         />
-        <SubmitButton form={form} label="Send invitation" />
+        <SubmitButton form={form} label="Send invitation" disabled={isOffline} />
         <SectionHeader title="They join as an operator" />
         <ListGroup>
           <ListRow icon="check_circle" iconTone="success" title="Watches and switches equipment" />

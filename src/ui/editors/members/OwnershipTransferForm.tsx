@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { useReauthentication } from "../../../app/account/useReauthentication";
 import { useForm } from "../../../app/forms/useForm";
+import { useIsOffline } from "../../../app/live/useIsOffline";
 import { useTransferOwnership } from "../../../app/members/memberQueries";
 import type { Member } from "../../../protocol/api/types";
 import { Banner } from "../../components/Banner";
@@ -16,6 +17,7 @@ interface OwnershipTransferFormProps {
 
 export function OwnershipTransferForm({ deviceId, member: { userId, displayName } }: OwnershipTransferFormProps) {
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
   const transferOwnership = useTransferOwnership(deviceId, userId);
   const reauthentication = useReauthentication();
   const form = useForm({
@@ -40,7 +42,7 @@ export function OwnershipTransferForm({ deviceId, member: { userId, displayName 
         message={`A device has one owner. Only ${displayName} will be able to give it back.`}
       />
       <ReauthenticationFields reauthentication={reauthentication} form={form} />
-      <SubmitButton form={form} label="Transfer ownership" />
+      <SubmitButton form={form} label="Transfer ownership" disabled={isOffline} />
     </>
   );
 }

@@ -17,7 +17,12 @@ const METHOD_OPTIONS: ChoiceOption<SignInMethod>[] = [
   { value: "code", label: "One-time code" },
 ];
 
-export function SignInScreen({ navigation, route }: RootScreenProps<"SignIn">) {
+export function SignInScreen(screenProps: RootScreenProps<"SignIn">) {
+  // The key resets the forms when Sign up returns with another address.
+  return <SignInForms key={screenProps.route.params?.email} {...screenProps} />;
+}
+
+function SignInForms({ navigation, route }: RootScreenProps<"SignIn">) {
   const [method, setMethod] = useState<SignInMethod>("password");
   const [email, setEmail] = useState(route.params?.email ?? "");
 

@@ -61,7 +61,11 @@ export function SignUpScreen({ navigation, route }: RootScreenProps<"SignUp">) {
           onSubmitEditing={form.submit}
         />
         <SubmitButton form={form} label="Create account" />
-        <FooterPrompt question="Already have an account?" label="Sign in" onPress={() => navigation.popTo("SignIn")} />
+        <FooterPrompt
+          question="Already have an account?"
+          label="Sign in"
+          onPress={() => navigation.popTo("SignIn", { email: form.values.email })}
+        />
       </FormContainer>
     </ScreenLayout>
   );

@@ -1,4 +1,4 @@
-import { useConnection } from "../../../app/live/useConnection";
+import { useIsOffline } from "../../../app/live/useIsOffline";
 import { useDeviceInvitations } from "../../../app/members/invitationQueries";
 import { useMembers } from "../../../app/members/memberQueries";
 import { useCurrentUser } from "../../../app/session/useCurrentUser";
@@ -12,14 +12,14 @@ import { SectionHeader } from "../../components/SectionHeader";
 import { MemberRow } from "../../editors/members/MemberRow";
 import { QueryPlaceholder } from "../../editors/QueryPlaceholder";
 import type { DeviceTabProps } from "../../navigation/routes";
-import { OfflineBanner } from "../OfflineBanner";
+import { StaleDataBanner } from "../StaleDataBanner";
 import { PendingInvitationRow } from "./PendingInvitationRow";
 
 export function MemberListScreen({ navigation, deviceId }: DeviceTabProps<"Members">) {
   const currentUserId = useCurrentUser().id;
   const membersQuery = useMembers(deviceId);
   const invitationsQuery = useDeviceInvitations(deviceId);
-  const isOffline = useConnection().status === "offline";
+  const isOffline = useIsOffline();
   const { data: members } = membersQuery;
   const { data: invitations = [] } = invitationsQuery;
   const inviteAction = {
@@ -45,7 +45,7 @@ export function MemberListScreen({ navigation, deviceId }: DeviceTabProps<"Membe
   }
   return (
     <ScrollContainer onRefresh={() => Promise.all([membersQuery.refetch(), invitationsQuery.refetch()])}>
-      <OfflineBanner lastUpdatedAt={membersQuery.dataUpdatedAt} />
+      <StaleDataBanner query={membersQuery} />
       <ListGroup>{members.map(renderMember)}</ListGroup>
       {members.length === 1 && invitations.length === 0 ? (
         <EmptyListMessage

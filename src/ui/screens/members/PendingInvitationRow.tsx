@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { formatDate } from "../../../app/format/times";
+import { useIsOffline } from "../../../app/live/useIsOffline";
 import { useDeleteInvitation } from "../../../app/members/invitationQueries";
 import { useCurrentTime } from "../../../app/time/useCurrentTime";
 import type { Invitation } from "../../../protocol/api/types";
@@ -11,6 +12,7 @@ import { ActionConfirmationDialog } from "../../editors/ActionConfirmationDialog
 export function PendingInvitationRow({ invitation }: { readonly invitation: Invitation }) {
   const { email, expiresAt } = invitation;
   const now = useCurrentTime();
+  const isOffline = useIsOffline();
   const revokeInvitation = useDeleteInvitation(invitation);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -24,6 +26,7 @@ export function PendingInvitationRow({ invitation }: { readonly invitation: Invi
             label="Revoke"
             accessibilityLabel={`Revoke invitation to ${email}`}
             variant="label"
+            disabled={isOffline}
             onPress={() => setIsConfirming(true)}
           />
         }

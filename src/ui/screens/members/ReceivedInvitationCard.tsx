@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { getErrorMessage } from "../../../app/errors/errorMessages";
+import { useIsOffline } from "../../../app/live/useIsOffline";
 import { useAcceptInvitation, useDeleteInvitation } from "../../../app/members/invitationQueries";
 import type { Invitation } from "../../../protocol/api/types";
 import { Card } from "../../components/Card";
@@ -19,6 +20,7 @@ export function ReceivedInvitationCard({ invitation }: { readonly invitation: In
   const acceptInvitation = useAcceptInvitation(invitation);
   const declineInvitation = useDeleteInvitation(invitation);
   const [isConfirmingDecline, setIsConfirmingDecline] = useState(false);
+  const isOffline = useIsOffline();
   const isLargeText = useIsLargeText();
 
   return (
@@ -36,13 +38,14 @@ export function ReceivedInvitationCard({ invitation }: { readonly invitation: In
           label="Decline"
           accessibilityLabel={`Decline invitation to ${deviceName}`}
           variant="secondary"
-          disabled={acceptInvitation.isPending}
+          disabled={acceptInvitation.isPending || isOffline}
           onPress={() => setIsConfirmingDecline(true)}
           style={!isLargeText && styles.fill}
         />
         <RaisedButton
           label="Accept"
           accessibilityLabel={`Accept invitation to ${deviceName}`}
+          disabled={isOffline}
           busy={acceptInvitation.isPending}
           onPress={() => acceptInvitation.mutate()}
           style={!isLargeText && styles.fill}

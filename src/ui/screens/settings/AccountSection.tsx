@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useAccount } from "../../../app/account/useAccount";
+import { useIsOffline } from "../../../app/live/useIsOffline";
 import { ListGroup } from "../../components/ListGroup";
 import { ListRow } from "../../components/ListRow";
 import { SectionHeader } from "../../components/SectionHeader";
@@ -10,6 +11,7 @@ import { EmailConfirmationBanner } from "./EmailConfirmationBanner";
 export function AccountSection() {
   const navigation = useNavigation<RootNavigation>();
   const { displayName, email, hasPassword } = useAccount();
+  const isOffline = useIsOffline();
   return (
     <>
       <SectionHeader title="Account" />
@@ -21,6 +23,7 @@ export function AccountSection() {
           title="Name"
           subtitle={displayName}
           chevron
+          disabled={isOffline}
           onPress={() => navigation.navigate("ProfileEdit")}
         />
         <ListRow
@@ -28,6 +31,7 @@ export function AccountSection() {
           title={hasPassword ? "Change password" : "Set a password"}
           subtitle={hasPassword ? undefined : "You sign in with one-time codes"}
           chevron
+          disabled={isOffline}
           onPress={() => navigation.navigate("PasswordEdit")}
         />
       </ListGroup>

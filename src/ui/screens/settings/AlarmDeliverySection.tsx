@@ -2,6 +2,7 @@ import { useSendTestNotification, useUpdateAccount } from "../../../app/account/
 import { getNotificationStatus } from "../../../app/account/notificationStatus";
 import { useAccount } from "../../../app/account/useAccount";
 import { getErrorMessage } from "../../../app/errors/errorMessages";
+import { useIsOffline } from "../../../app/live/useIsOffline";
 import { useNotificationPermission } from "../../../app/push/useNotificationPermission";
 import { hasErrorCode } from "../../../protocol/api/ApiError";
 import { InlineError } from "../../components/InlineError";
@@ -32,6 +33,7 @@ export function AlarmDeliverySection() {
 
 function TestNotificationRow({ pushToken }: { readonly pushToken: string | undefined }) {
   const { mutate, isPending, isSuccess, error } = useSendTestNotification();
+  const isOffline = useIsOffline();
 
   function renderSubtitle() {
     if (!pushToken) return "Needs notifications on this phone";
@@ -47,7 +49,7 @@ function TestNotificationRow({ pushToken }: { readonly pushToken: string | undef
       title="Send test notification"
       subtitle={renderSubtitle()}
       value={isPending && <Spinner />}
-      disabled={!pushToken || isPending}
+      disabled={!pushToken || isPending || isOffline}
       onPress={() => pushToken && mutate(pushToken)}
     />
   );
@@ -56,6 +58,7 @@ function TestNotificationRow({ pushToken }: { readonly pushToken: string | undef
 function AlarmEmailRow() {
   const { alarmEmailsEnabled, emailVerified } = useAccount();
   const { mutate, isPending, error } = useUpdateAccount();
+  const isOffline = useIsOffline();
   const description = emailVerified ? "One e-mail when an alarm starts" : "Sent once you confirm your e-mail";
   return (
     <ListRow
@@ -66,6 +69,7 @@ function AlarmEmailRow() {
         <ToggleSwitch
           label="Alarm e-mails"
           value={alarmEmailsEnabled}
+          disabled={isOffline}
           busy={isPending}
           onChange={(isEnabled) => mutate({ alarmEmailsEnabled: isEnabled })}
         />

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { useIsOffline } from "../../../app/live/useIsOffline";
 import { useCurrentUser } from "../../../app/session/useCurrentUser";
 import { Banner } from "../../components/Banner";
 import type { RootNavigation } from "../../navigation/routes";
@@ -8,6 +9,7 @@ import type { RootNavigation } from "../../navigation/routes";
 export function EmailConfirmationBanner() {
   const navigation = useNavigation<RootNavigation>();
   const { emailVerified } = useCurrentUser();
+  const isOffline = useIsOffline();
   if (emailVerified) return null;
   return (
     <Banner
@@ -16,6 +18,7 @@ export function EmailConfirmationBanner() {
       action={{
         label: "Confirm",
         accessibilityLabel: "Confirm e-mail",
+        disabled: isOffline,
         onPress: () => navigation.navigate("EmailConfirm"),
       }}
     />

@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 import { StyleSheet, View } from "react-native";
 
+import { useIsOffline } from "../../../app/live/useIsOffline";
 import { useServices } from "../../../app/services/ServicesProvider";
 import { DestructiveRow } from "../../components/DestructiveRow";
 import { ListGroup } from "../../components/ListGroup";
@@ -9,6 +10,7 @@ import { ScreenHeader } from "../../components/ScreenHeader";
 import { ScreenLayout } from "../../components/ScreenLayout";
 import { ScrollContainer } from "../../components/ScrollContainer";
 import { SectionHeader } from "../../components/SectionHeader";
+import { ChangesOfflineBanner } from "../../editors/ChangesOfflineBanner";
 import { ConfirmedActionRow } from "../../editors/ConfirmedActionRow";
 import type { RootScreenProps } from "../../navigation/routes";
 import { SPACING } from "../../theme/metrics";
@@ -17,9 +19,11 @@ import { AlarmDeliverySection } from "./AlarmDeliverySection";
 
 export function SettingsScreen({ navigation }: RootScreenProps<"Settings">) {
   const { sessionManager } = useServices();
+  const isOffline = useIsOffline();
   return (
     <ScreenLayout header={<ScreenHeader title="Settings" onBack={navigation.goBack} />}>
       <ScrollContainer>
+        <ChangesOfflineBanner />
         <AlarmDeliverySection />
         <AccountSection />
         <SectionHeader title="About" />
@@ -40,7 +44,11 @@ export function SettingsScreen({ navigation }: RootScreenProps<"Settings">) {
             confirmLabel="Sign out of this phone"
             onConfirm={() => sessionManager.signOut()}
           />
-          <DestructiveRow label="Delete account" onPress={() => navigation.navigate("AccountDelete")} />
+          <DestructiveRow
+            label="Delete account"
+            disabled={isOffline}
+            onPress={() => navigation.navigate("AccountDelete")}
+          />
         </View>
       </ScrollContainer>
     </ScreenLayout>

@@ -1,0 +1,5 @@
+import { useConnection } from "./useConnection";
+
+export function useIsOffline(): boolean {
+  return useConnection().status === "offline";
+}

@@ -1,0 +1,15 @@
+import { useIsOffline } from "../../app/live/useIsOffline";
+import { Banner } from "../components/Banner";
+
+/** Explains disabled controls while the phone is offline, on a screen that shows no device state. */
+export function ChangesOfflineBanner() {
+  if (!useIsOffline()) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="wifi_off"
+      title="No connection"
+      message="You can make changes once you’re back online."
+    />
+  );
+}
