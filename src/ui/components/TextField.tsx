@@ -75,7 +75,8 @@ export function TextField({
 }
 
 function CharacterCounter({ text, limit }: { readonly text: string; readonly limit: number }) {
-  const codePointCount = [...text].length;
+  // The limit applies to the stored text, which is trimmed and in NFC.
+  const codePointCount = [...text.trim().normalize("NFC")].length;
   return (
     <ThemedText
       variant="caption"

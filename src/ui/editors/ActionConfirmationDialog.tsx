@@ -1,3 +1,5 @@
+import type { ReactNode } from "react";
+
 import { useForm } from "../../app/forms/useForm";
 import { ConfirmationDialog } from "../components/ConfirmationDialog";
 
@@ -6,6 +8,8 @@ export interface ConfirmedAction {
   readonly consequence: string;
   readonly confirmLabel: string;
   readonly onConfirm: () => Promise<unknown>;
+  /** Shown below `consequence`. */
+  readonly children?: ReactNode;
 }
 
 interface ActionConfirmationDialogProps extends ConfirmedAction {
