@@ -55,6 +55,14 @@ it("creates the alarm channel with maximum importance on registration", async ()
   );
 });
 
+it("displays a foreground push before any token is registered", async () => {
+  new SystemPushGateway();
+
+  const behavior = await notifications.setNotificationHandler.mock.calls[0][0].handleNotification();
+
+  expect(behavior).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true });
+});
+
 it("delivers the tap that launched the app", () => {
   const data = { type: "alarm", deviceId: "device-1", alarmId: "alarm-1" };
   notifications.getLastNotificationResponse.mockReturnValue({ notification: { request: { content: { data } } } });
