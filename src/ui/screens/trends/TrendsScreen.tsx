@@ -1,6 +1,24 @@
-import { ThemedText } from "../../components/ThemedText";
+import { useDevice } from "../../../app/devices/deviceQueries";
+import { listRecordedChannels } from "../../../app/trends/useTrend";
+import { useTrendSelection } from "../../../app/trends/useTrendSelection";
+import { ScrollContainer } from "../../components/ScrollContainer";
+import { QueryPlaceholder } from "../../editors/QueryPlaceholder";
 import type { DeviceTabProps } from "../../navigation/routes";
+import { ChannelTrend } from "./ChannelTrend";
 
-export function TrendsScreen({ route }: DeviceTabProps<"Trends">) {
-  return <ThemedText>{route.name} screen</ThemedText>;
+export function TrendsScreen({ deviceId, route }: Pick<DeviceTabProps<"Trends">, "deviceId" | "route">) {
+  const deviceQuery = useDevice(deviceId);
+  const [selection, updateSelection] = useTrendSelection(route.params);
+  const device = deviceQuery.data;
+  const channels = listRecordedChannels(device?.channels ?? []);
+  const channel = channels.find(({ id }) => id === selection.channelId) ?? channels[0];
+
+  if (!device || !channel) {
+    return (
+      <ScrollContainer>
+        <QueryPlaceholder query={deviceQuery} />
+      </ScrollContainer>
+    );
+  }
+  return <ChannelTrend device={device} channel={channel} selection={selection} onChange={updateSelection} />;
 }

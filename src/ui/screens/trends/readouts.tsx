@@ -1,0 +1,89 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { formatChannelNumber, NO_READING_TEXT } from "../../../app/format/channelValues";
+import { appendUnit } from "../../../app/format/numbers";
+import { formatDateTime } from "../../../app/format/times";
+import { useDeviceConnection } from "../../../app/live/useConnection";
+import type { TrendInterval } from "../../../app/trends/buildTrend";
+import { formatStatistics, formatTimeSpan } from "../../../app/trends/trendTexts";
+import type { Channel } from "../../../protocol/api/types";
+import { IconButton } from "../../components/IconButton";
+import { Subtitle } from "../../components/Subtitle";
+import { ValueWithUnit } from "../../components/ValueWithUnit";
+import { SPACING } from "../../theme/metrics";
+
+interface CurrentValueReadoutProps {
+  readonly channel: Channel;
+  readonly lastSeen: string | null;
+  readonly now: number;
+}
+
+export function CurrentValueReadout({ channel, lastSeen, now }: CurrentValueReadoutProps) {
+  const isLive = useDeviceConnection(channel.deviceId).canControl;
+  const { value, inAlarm } = channel.state;
+  const liveCaption = inAlarm ? "Now · in alarm" : "Now";
+  const staleCaption = lastSeen === null ? "Never connected" : `Last reading ${formatDateTime(lastSeen, now)}`;
+  const liveTone = inAlarm ? "danger" : "default";
+  return (
+    <Readout caption={isLive ? liveCaption : staleCaption} detail={lastSeen && "Tap a bar, or hold and slide"}>
+      {value === null ? (
+        <ValueWithUnit value={NO_READING_TEXT} tone="secondary" />
+      ) : (
+        <ValueWithUnit
+          value={formatChannelNumber(channel, value)}
+          unit={channel.unit}
+          tone={isLive ? liveTone : "secondary"}
+        />
+      )}
+    </Readout>
+  );
+}
+
+interface IntervalReadoutProps {
+  readonly channel: Channel;
+  readonly interval: TrendInterval;
+  readonly now: number;
+  readonly onClose: () => void;
+}
+
+export function IntervalReadout({ channel, interval, now, onClose }: IntervalReadoutProps) {
+  const texts = interval.statistics && formatStatistics(channel, interval.statistics);
+  const unit = interval.statistics?.unit ?? "";
+  const detail = texts
+    ? `Low ${appendUnit(texts.low, unit)} · High ${appendUnit(texts.high, unit)}`
+    : "Nothing was recorded";
+  return (
+    <View>
+      <Readout caption={formatTimeSpan(interval, now)} detail={detail}>
+        {texts ? (
+          <ValueWithUnit value={texts.average} unit={`${unit} average`.trim()} />
+        ) : (
+          <ValueWithUnit value="No data" tone="secondary" />
+        )}
+      </Readout>
+      <IconButton icon="close" label="Show the current value" tone="secondary" onPress={onClose} style={styles.close} />
+    </View>
+  );
+}
+
+interface ReadoutProps {
+  readonly caption: string;
+  readonly detail: string | null;
+  readonly children: ReactNode;
+}
+
+/** Both readouts have three lines, so that the chart does not move under a finger. */
+function Readout({ caption, detail, children }: ReadoutProps) {
+  return (
+    <View accessible>
+      <Subtitle>{caption}</Subtitle>
+      {children}
+      <Subtitle>{detail}</Subtitle>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  close: { position: "absolute", top: -SPACING.card, right: -SPACING.card },
+});
