@@ -8,6 +8,8 @@ import type { Connection } from "../../src/app/live/LiveConnection";
 import { ServicesProvider } from "../../src/app/services/ServicesProvider";
 import type { ChannelState, Command, Device, Schemas } from "../../src/protocol/api/types";
 import { ToastHost } from "../../src/ui/components/ToastHost";
+import { ChannelEditScreen } from "../../src/ui/editors/channels/ChannelEditScreen";
+import { IrLearnScreen } from "../../src/ui/editors/channels/IrLearnScreen";
 import { DashboardScreen } from "../../src/ui/screens/dashboard/DashboardScreen";
 import { FavoriteChannelsScreen } from "../../src/ui/screens/favorites/FavoriteChannelsScreen";
 import { buildCommand, type RouteHandler, STUB_API_URL, stubApiRoutes } from "./commandFixtures";
@@ -15,17 +17,19 @@ import { createTestServices } from "./createTestServices";
 import { buildCredentials, buildDevice, buildDeviceStatus } from "./factories";
 import { renderComponent } from "./renderComponent";
 
-interface ChannelScreenOptions {
+export interface ChannelScreenOptions {
   readonly device?: Partial<Device>;
   readonly initialRouteName?: "Dashboard" | "Favorites";
   readonly sessionStatus?: "signedIn" | "guest";
   /** The fields of the response to each command. */
   readonly commandReply?: Partial<Command>;
+  /** The responses to the first changes of a channel or its codes. Later changes succeed. */
+  readonly channelReplies?: readonly Response[];
   readonly routes?: Record<string, RouteHandler>;
 }
 
 const Stack = createNativeStackNavigator();
-const DESTINATION_NAMES = ["Home", "Device", "Devices", "ChannelEdit", "IrLearn", "WifiSetup"];
+const DESTINATION_NAMES = ["Home", "Device", "Devices", "AlarmRuleEdit", "WifiSetup"];
 const EMPTY_LIST = { items: [], nextCursor: null };
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] }));
@@ -36,19 +40,22 @@ export function advanceTime(durationMs = 200) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function pressControl(role: "button" | "switch", name: string | RegExp) {
+export async function pressControl(role: "button" | "switch" | "radio", name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }
 
-/** Renders the Dashboard and Favorites over a stubbed API and fake timers. Every other route is blank. */
+/** Renders the Dashboard, Favorites and their editors over a stubbed API and fake timers. Other routes are blank. */
 export async function renderChannelScreens(options: ChannelScreenOptions = {}) {
   const { initialRouteName, sessionStatus = "signedIn", commandReply = { status: "done" } } = options;
   const device = buildDevice(options.device);
   const sentCommands: Schemas["CreateCommandRequest"][] = [];
+  const channelRequests: { route: string; body?: object }[] = [];
+  const channelReplies = [...(options.channelReplies ?? [])];
   stubApiRoutes({
     "GET /devices/device-1": () => device,
     "GET /devices": () => EMPTY_LIST,
+    "GET /devices/.+/alarm-rules": () => EMPTY_LIST,
     "GET /alarms": () => EMPTY_LIST,
     "GET /.*sparklines": () => EMPTY_LIST,
     "GET /me/favorites": () => EMPTY_LIST,
@@ -56,6 +63,12 @@ export async function renderChannelScreens(options: ChannelScreenOptions = {}) {
       const body = await request.json();
       sentCommands.push(body);
       return buildCommand({ ...body, ...commandReply });
+    },
+    "(PATCH|PUT|DELETE) /channels/.+": async (request) => {
+      const text = await request.text();
+      const path = request.url.replace(`${STUB_API_URL}/api/v1`, "");
+      channelRequests.push({ route: `${request.method} ${path}`, body: text ? JSON.parse(text) : undefined });
+      return channelReplies.shift() ?? {};
     },
     ...options.routes,
   });
@@ -70,6 +83,8 @@ export async function renderChannelScreens(options: ChannelScreenOptions = {}) {
         <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Dashboard">{() => <DashboardScreen deviceId={device.id} />}</Stack.Screen>
           <Stack.Screen name="Favorites" component={FavoriteChannelsScreen as ComponentType} />
+          <Stack.Screen name="ChannelEdit" component={ChannelEditScreen as ComponentType} />
+          <Stack.Screen name="IrLearn" component={IrLearnScreen as ComponentType} />
           {DESTINATION_NAMES.map((name) => (
             <Stack.Screen key={name} name={name}>
               {() => null}
@@ -97,5 +112,5 @@ export async function renderChannelScreens(options: ChannelScreenOptions = {}) {
     act(() => services.liveConnection.connection.set(connection));
   }
 
-  return { sentCommands, navigation, emitReport, setConnection };
+  return { sentCommands, channelRequests, navigation, emitReport, setConnection };
 }

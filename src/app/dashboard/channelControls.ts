@@ -6,10 +6,6 @@ export type SwitchDirection = "on" | "off";
 
 export const SWITCH_VALUES: Record<SwitchDirection, number> = { on: 1, off: 0 };
 
-export function hasUsableIrCode({ irCodes }: Channel, direction: SwitchDirection): boolean {
-  return irCodes.some(({ slot }) => slot === direction || slot === "toggle");
-}
-
 /** "0.52 A". Null with no linked CT or an unreadable one. */
 export function formatLinkedCurrent({ state }: Channel): string | null {
   if (state.linkedCurrent === null) return null;

@@ -51,15 +51,15 @@ export async function openDashboard(
   appPage: AppPage,
   { account, device }: { account: Pick<TestUser, "credentials">; device: Pick<Device, "name"> },
 ) {
-  await openFavorites(appPage, account); // TEMP
-  await appPage.page.getByRole("button", { name: device.name }).last().click();
+  await appPage.launchApp({ account });
+  await appPage.page.getByRole("button", { name: device.name }).first().click();
   await appPage.page.getByText(/operated/).waitFor();
 }
 
 /** Returns a `beforeCapture` that makes the page tall enough to show a long screen without scrolling. */
 export function setPageHeight(height: number) {
   return async ({ page }: AppPage) => {
- await page.setViewportSize({ width: page.viewportSize()?.width ?? 390, height });
- await page.evaluate(() => window.scrollTo(0, 0));
-};
+    await page.setViewportSize({ width: page.viewportSize()?.width ?? 390, height });
+    await page.evaluate(() => window.scrollTo(0, 0));
+  };
 }

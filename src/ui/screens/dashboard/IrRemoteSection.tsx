@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { MAX_IR_ENTRY_COUNT } from "../../../app/channels/channelSettings";
 import type { Availability } from "../../../app/dashboard/availability";
 import type { Device } from "../../../protocol/api/types";
 import { Banner } from "../../components/Banner";
@@ -7,8 +8,6 @@ import { SectionHeader } from "../../components/SectionHeader";
 import { ThemedText } from "../../components/ThemedText";
 import type { RootNavigation } from "../../navigation/routes";
 import { IrEntryGroup } from "./channelGroups";
-
-const MAX_IR_ENTRY_COUNT = 10;
 
 interface IrRemoteSectionProps {
   readonly device: Device;

@@ -1,13 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import type { Schemas } from "../../../../src/protocol/api/types";
-import { buildChannel } from "../../../support/factories";
+import { buildCooler } from "../../../support/openChannelEditor";
 import { pressControl, renderChannelScreens } from "../../../support/renderChannelScreens";
-
-function buildCooler(slots: Schemas["IrSlot"][], overrides: Parameters<typeof buildChannel>[0] = {}) {
-  const irCodes = slots.map((slot) => ({ slot, learnedAt: "2027-01-08T14:32:00Z" }));
-  return buildChannel({ kind: "ir", name: "Cooler", onText: "Cooling", irCodes, ...overrides });
-}
 
 it.each([
   [{ linkedCtIndex: 1, state: { on: true, value: 1, linkedCurrent: 0.52 } }, "Cooling · drawing 0.52 A"],

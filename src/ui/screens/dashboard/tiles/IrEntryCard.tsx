@@ -2,12 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import {
-  formatIrStateSource,
-  hasUsableIrCode,
-  SWITCH_VALUES,
-  type SwitchDirection,
-} from "../../../../app/dashboard/channelControls";
+import { hasUsableIrCode } from "../../../../app/channels/irCodes";
+import { formatIrStateSource, SWITCH_VALUES, type SwitchDirection } from "../../../../app/dashboard/channelControls";
 import { formatChannelState } from "../../../../app/format/channelValues";
 import { Card } from "../../../components/Card";
 import { RaisedSurface } from "../../../components/RaisedSurface";
