@@ -23,9 +23,6 @@ from dev.simulator.schemas import (
 
 FIRMWARE_VERSION = "1.4.2"
 REPORT_INTERVAL = timedelta(seconds=5)
-# The first report can arrive before the server has committed the claim. Reports therefore start at
-# this interval, which doubles up to REPORT_INTERVAL.
-INITIAL_REPORT_INTERVAL = timedelta(milliseconds=50)
 MIN_EVENT_INTERVAL = timedelta(milliseconds=1)
 
 Event = dict[str, object]
@@ -50,16 +47,18 @@ class SimulatedModule:
         self._delayed_commands: deque[ScheduledCommand] = deque()
         self._learn_window: ScheduledCommand | None = None
         self._last_measured_at = now
-        self._report_interval = REPORT_INTERVAL
         self.update_controls(definition, now)
 
     @property
     def is_learning(self) -> bool:
         return self._learn_window is not None
 
+    @property
+    def has_delayed_commands(self) -> bool:
+        return bool(self._delayed_commands)
+
     def accept_claim(self, now: datetime) -> None:
         self.is_claimed = True
-        self._report_interval = INITIAL_REPORT_INTERVAL
         self._send_events(self._create_report(now))
 
     def update_controls(self, update: ModuleUpdate, now: datetime) -> None:
@@ -94,8 +93,7 @@ class SimulatedModule:
     def advance_time(self, now: datetime) -> None:
         self._execute_due_commands(now)
         self._expire_learn_window(now)
-        if now - self._last_measured_at >= self._report_interval:
-            self._report_interval = min(2 * self._report_interval, REPORT_INTERVAL)
+        if now - self._last_measured_at >= REPORT_INTERVAL:
             self._send_events(self._create_report(now))
 
     def measure_values(self) -> dict[str, object]:

@@ -3,23 +3,19 @@
 import logging
 from datetime import timedelta
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from farpanel.gateways.relay_server import RelayServerError
 from farpanel.models import ClaimRelease
 from farpanel.services.context import ServiceContext
+from farpanel.services.devices.serial_locks import lock_serial
 
 logger = logging.getLogger(__name__)
 
 RETRY_DELAY_INCREMENT = timedelta(seconds=30)
 MAX_RETRY_DELAY = timedelta(hours=1)
 MAX_RELEASES_PER_TICK = 20
-
-
-def lock_serial(session: Session, serial: str) -> None:
-    """Serialize the claims and releases of one module until the transaction ends. It may have no row to lock."""
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(f"serial:{serial}", 0))))
 
 
 def enqueue_claim_release(context: ServiceContext, serial: str) -> None:

@@ -9,8 +9,9 @@ from farpanel.gateways.relay_server import ClaimedDevice, InvalidPairingError, R
 from farpanel.models import AuthToken, Device, User
 from farpanel.services.accounts.user_locks import lock_account
 from farpanel.services.context import ServiceContext
-from farpanel.services.devices.claim_releases import cancel_claim_release, lock_serial
+from farpanel.services.devices.claim_releases import cancel_claim_release
 from farpanel.services.devices.creation import add_device
+from farpanel.services.devices.serial_locks import lock_serial
 from farpanel.services.errors import ErrorCode, FieldErrorCode, InvalidFieldError, ServiceError
 from farpanel.services.history.recording import record_history_entry
 from farpanel.services.live_events import LiveTopic, publish_live_event

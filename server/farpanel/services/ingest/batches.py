@@ -11,6 +11,7 @@ from farpanel.domain.steady_state import is_report_steady
 from farpanel.services.commands.acks import Ack, apply_acks
 from farpanel.services.context import ServiceContext
 from farpanel.services.device_locks import lock_devices
+from farpanel.services.devices.serial_locks import wait_for_serial_locks
 from farpanel.services.ingest.device_rows import DeviceRow, lock_device_rows, write_steady_reports
 from farpanel.services.monitoring.persistence import monitor_devices
 from farpanel.services.readings.recording import record_readings
@@ -35,7 +36,7 @@ class EventBatch:
 
 def ingest_batch(context: ServiceContext, batch: EventBatch) -> int:
     """Commit `batch`, and return the number of its events that were not ignored."""
-    rows = lock_device_rows(context.session, batch.events_by_serial.keys() | batch.results_by_serial.keys())
+    rows = _lock_claimed_devices(context, batch.events_by_serial.keys() | batch.results_by_serial.keys())
     new_events = [
         (row, events)
         for row in rows
@@ -48,6 +49,16 @@ def ingest_batch(context: ServiceContext, batch: EventBatch) -> int:
         accepted_count += apply_acks(context, acks)
     context.session.commit()
     return accepted_count
+
+
+def _lock_claimed_devices(context: ServiceContext, serials: set[str]) -> list[DeviceRow]:
+    rows = lock_device_rows(context.session, serials)
+    if len(rows) == len(serials):
+        return rows
+    # A module reports as soon as the relay server accepts its claim, which is before the claim commits its device.
+    context.session.rollback()
+    wait_for_serial_locks(context.session, serials - {row.serial for row in rows})
+    return lock_device_rows(context.session, serials)
 
 
 def _apply_events(context: ServiceContext, new_events: _NewEvents) -> int:
