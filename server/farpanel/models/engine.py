@@ -1,5 +1,16 @@
 from sqlalchemy import Engine, create_engine, make_url
 
+_CONNECT_ARGUMENTS = {
+    "connect_timeout": 5,
+    # PostgreSQL would otherwise keep the device locks of a host that lost power or its network for about two hours.
+    "options": "-c timezone=UTC -c idle_in_transaction_session_timeout=30s",
+    # These end a connection to a database host that has vanished after about 30 s.
+    "keepalives_idle": 15,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 30_000,
+}
+
 
 def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
     """Create an engine for a plain `postgresql://` URL."""
@@ -9,5 +20,5 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
         pool_pre_ping=True,
         # Statement parameters include push tokens and e-mail addresses, which must not reach a log.
         hide_parameters=True,
-        connect_args={"connect_timeout": 5, "options": "-c timezone=UTC"},
+        connect_args=_CONNECT_ARGUMENTS,
     )

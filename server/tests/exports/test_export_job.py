@@ -1,7 +1,7 @@
 from unittest.mock import patch
 
 import pytest
-from sqlalchemy import event
+from sqlalchemy import event, text
 
 from farpanel.gateways.file_storage import FileStorageError
 from farpanel.services.exports.writing import claim_due_exports, run_export
@@ -51,6 +51,18 @@ def test_export_survives_a_lost_broker_message(factory, scheduler, get_export):
 
 def test_export_survives_a_killed_worker(scheduler, get_export, kill_worker_during_upload):
     kill_worker_during_upload()
+
+    scheduler.advance_clock(minutes=5)
+
+    assert get_export()["status"] == "done"
+
+
+def test_export_survives_a_dropped_database_connection(factory, gateways, scheduler, export_id, get_export):
+    def drop_connection(*_arguments):
+        context.session.execute(text("SELECT pg_terminate_backend(pg_backend_pid())"))
+
+    with factory.open_context() as context, patch.object(gateways.file_storage, "upload_file", drop_connection):
+        run_export(context, export_id)
 
     scheduler.advance_clock(minutes=5)
 

@@ -13,6 +13,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select, update
+from sqlalchemy.exc import OperationalError
 
 from farpanel.domain.enums import ExportKind, ExportStatus
 from farpanel.domain.readings import TimeRange
@@ -64,6 +65,8 @@ def run_export(context: ServiceContext, export_id: UUID) -> None:
         _create_file(context, export)
     except _LeaseLostError:
         logger.warning("Attempt %d lost its lease for export_id=%s", export.attempt_count, export_id)
+    except OperationalError as error:
+        logger.warning("Database failed during export_id=%s; retrying after its lease: %r", export_id, error)
     except Exception:
         logger.exception("Export failed for export_id=%s", export_id)
         context.session.rollback()
