@@ -73,7 +73,7 @@ class GorushPushGateway:
         errors_by_id: dict[str, str] = {}
         for batch in _split_into_batches(messages):
             errors_by_id |= self._send_batch(batch)
-        return [_create_result(message.id, errors_by_id.get(message.id)) for message in messages]
+        return [_create_result(message, errors_by_id.get(message.id)) for message in messages]
 
     def _send_batch(self, batch: Sequence[PushMessage]) -> dict[str, str]:
         """Return the error of each failed message, by message id."""
@@ -135,9 +135,9 @@ def _serialize_android_fields(message: PushMessage) -> dict[str, object]:
     }
 
 
-def _create_result(message_id: str, error: str | None) -> PushResult:
+def _create_result(message: PushMessage, error: str | None) -> PushResult:
     if error is None:
-        return PushResult(message_id, PushStatus.DELIVERED)
-    if any(text in error for text in INVALID_TOKEN_ERRORS):
-        return PushResult(message_id, PushStatus.INVALID_TOKEN, error)
-    return PushResult(message_id, PushStatus.FAILED, error)
+        return PushResult(message.id, PushStatus.DELIVERED)
+    status = PushStatus.INVALID_TOKEN if any(text in error for text in INVALID_TOKEN_ERRORS) else PushStatus.FAILED
+    # The error is logged, and a network error of gorush quotes the APNs URL, which ends with the token.
+    return PushResult(message.id, status, error.replace(message.token, "[token]"))

@@ -81,6 +81,14 @@ def test_logged_failure_applies_to_the_message_with_its_id(gateway, http_stub, e
     assert results == [PushResult("1", PushStatus.DELIVERED), PushResult("2", expected_status, error)]
 
 
+def test_error_text_does_not_hold_the_token(gateway, http_stub):
+    enqueue_gorush_response(http_stub, 1, [{"notif_id": "1", "type": "failed-push", "error": "/3/device/token-1: EOF"}])
+
+    [result] = gateway.send_messages([create_message("1", "ios")])
+
+    assert result.error == "/3/device/[token]: EOF"
+
+
 def test_disabled_platform_fails_only_its_own_messages(gateway, http_stub):
     enqueue_gorush_response(http_stub, token_count=0)
     enqueue_gorush_response(http_stub, token_count=1)
