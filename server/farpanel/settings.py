@@ -1,7 +1,9 @@
-from typing import Literal
+from typing import Annotated, Literal
 
 from pydantic import Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+HttpUrlText = Annotated[str, Field(pattern=r"^https?://\S+$")]
 
 
 class Settings(BaseSettings):
@@ -9,18 +11,18 @@ class Settings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True)
 
-    database_url: str = Field(repr=False)
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
     database_pool_size: int = Field(default=10, ge=1)
     secret_key: SecretStr = Field(min_length=32)
-    broker_url: str = Field(repr=False)
+    broker_url: str = Field(pattern=r"^[a-z+]+://", repr=False)
     trusted_proxy_count: int = Field(default=0, ge=0)
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
-    relay_server_url: str
+    relay_server_url: HttpUrlText
     relay_server_api_key: SecretStr
     relay_server_webhook_secret: SecretStr = Field(min_length=16)
 
-    push_gateway_url: str
+    push_gateway_url: HttpUrlText
     ios_bundle_id: str = "com.farpanel.app"
 
     mail_server: str
@@ -31,7 +33,7 @@ class Settings(BaseSettings):
     mail_password: SecretStr | None = None
     mail_default_sender: str
 
-    s3_endpoint_url: str
+    s3_endpoint_url: HttpUrlText
     s3_bucket: str
     s3_region: str = "us-east-1"
     s3_access_key_id: str
