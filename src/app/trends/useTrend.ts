@@ -11,6 +11,10 @@ const RECORDED_KINDS: readonly ChannelKind[] = ["temp", "hum", "ct", "adc"];
 // No live event announces a reading.
 const REFETCH_INTERVAL_MS = 30_000;
 
+export function isRecordedKind(kind: ChannelKind): boolean {
+  return RECORDED_KINDS.includes(kind);
+}
+
 export function listRecordedChannels(channels: readonly Channel[]): Channel[] {
   return RECORDED_KINDS.flatMap((kind) => channels.filter((channel) => channel.kind === kind));
 }

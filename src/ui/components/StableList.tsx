@@ -17,6 +17,8 @@ interface ListItem extends KeyedItem {
 }
 
 interface StableListProps<Item> {
+  /** Read by screen readers. */
+  readonly label: string;
   readonly items: readonly Item[];
   readonly renderItem: (item: Item) => ReactNode;
   readonly header: ReactNode;
@@ -28,6 +30,7 @@ interface StableListProps<Item> {
 
 /** A screen's virtualized list, which does not reorder during a touch. */
 export function StableList<Item extends ListItem>({
+  label,
   items,
   renderItem,
   header,
@@ -41,6 +44,7 @@ export function StableList<Item extends ListItem>({
   return (
     <FlashList
       {...touchProps}
+      aria-label={label}
       data={shownItems}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}

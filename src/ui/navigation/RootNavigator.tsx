@@ -8,6 +8,7 @@ import { EmailConfirmScreen } from "../editors/account/EmailConfirmScreen";
 import { PasswordEditScreen } from "../editors/account/PasswordEditScreen";
 import { ProfileEditScreen } from "../editors/account/ProfileEditScreen";
 import { AlarmRuleEditScreen } from "../editors/alarmRules/AlarmRuleEditScreen";
+import { AlarmNoteEditScreen } from "../editors/alarms/AlarmNoteEditScreen";
 import { ChannelEditScreen } from "../editors/channels/ChannelEditScreen";
 import { IrLearnScreen } from "../editors/channels/IrLearnScreen";
 import { AddDeviceScreen } from "../editors/devices/AddDeviceScreen";
@@ -49,6 +50,7 @@ export function RootNavigator() {
             <Stack.Screen name="MemberInvite" component={MemberInviteScreen} />
             <Stack.Screen name="MemberEdit" component={MemberEditScreen} />
             <Stack.Screen name="IrLearn" component={IrLearnScreen} />
+            <Stack.Screen name="AlarmNoteEdit" component={AlarmNoteEditScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />
             <Stack.Screen name="PasswordEdit" component={PasswordEditScreen} />

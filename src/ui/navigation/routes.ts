@@ -34,6 +34,7 @@ export type RootStackParamList = {
   IrLearn: { deviceId: string; channelId: string; slot?: "on" | "off" | "toggle" };
   /** Without `ruleId`, the editor adds a rule, for `channelId` if that is given. */
   AlarmRuleEdit: { deviceId: string; ruleId?: string; channelId?: string };
+  AlarmNoteEdit: { alarmId: string; alarmName: string; note: string };
   Export: { deviceId: string };
   Settings: undefined;
   ProfileEdit: undefined;

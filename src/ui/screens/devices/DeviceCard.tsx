@@ -22,6 +22,8 @@ import { SPACING } from "../../theme/metrics";
 import { useIsLargeText } from "../../theme/useIsLargeText";
 
 const NEVER_CONNECTED_HINT = "Power the module and set up its connection to see readings.";
+// A single bar shows no trend.
+const MIN_BAR_COUNT = 2;
 
 export interface DeviceCardProps {
   readonly device: DeviceSummary;
@@ -65,7 +67,9 @@ export const DeviceCard = memo(function DeviceCard({ device, isFresh, now, bars,
           {measurements.map((measurement) => (
             <MeasurementValue key={measurement.label} {...measurement} isLive={isLive} />
           ))}
-          {bars && <MiniBarChart bars={bars} height={28} muted={!isLive} style={styles.chart} />}
+          {bars && bars.filter(Boolean).length >= MIN_BAR_COUNT && (
+            <MiniBarChart bars={bars} height={28} muted={!isLive} style={styles.chart} />
+          )}
         </View>
       ) : (
         <ThemedText variant="note">{NEVER_CONNECTED_HINT}</ThemedText>

@@ -80,6 +80,7 @@ export function DeviceListScreen({ navigation }: HomeTabProps<"Devices">) {
         <DeviceSearchField deviceCount={deviceCount} value={searchText} onChangeText={setSearchText} />
       )}
       <StableList
+        label="Device list"
         items={items}
         renderItem={renderItem}
         header={

@@ -1,0 +1,51 @@
+import dayjs from "dayjs";
+
+import type { Alarm, Schemas } from "../../protocol/api/types";
+import { formatRecordedValue } from "../format/recordedValues";
+import { formatDateTime, formatElapsedTime, type Timestamp } from "../format/times";
+import { formatAlarmTitle } from "./alarmTitles";
+
+const RECOVERY_TEXTS: Record<Alarm["kind"], string> = {
+  rule: "Back to normal",
+  deviceOffline: "Back online",
+  sensorFault: "Reading again",
+};
+
+const RULE_CHANGE_TEXTS: Record<Exclude<Schemas["AlarmClearReason"], "normal">, string> = {
+  ruleChanged: "Rule changed",
+  ruleDisabled: "Rule turned off",
+  ruleShelved: "Rule paused",
+  ruleDeleted: "Rule deleted",
+};
+
+/** "Room temp above 8 °C, Cold room 2", which tells apart the equal rules of several devices. */
+export function formatAlarmName(alarm: Alarm): string {
+  return `${formatAlarmTitle(alarm)}, ${alarm.deviceName}`;
+}
+
+/** "Cold room 2 · since 14:20 (12 min)", or "Cold room 2 · 03:12 · 7 min" once the alarm has cleared. */
+export function formatAlarmSubtitle({ deviceName, startedAt, clearedAt }: Alarm, now: Timestamp): string {
+  const start = formatDateTime(startedAt, now);
+  const duration = formatElapsedTime(startedAt, clearedAt ?? now).replaceAll(" ", "\u00a0");
+  return clearedAt === null ? `${deviceName} · since ${start} (${duration})` : `${deviceName} · ${start} · ${duration}`;
+}
+
+/** "Back to normal" only if the equipment recovered. Otherwise the cause: "Rule paused by Site manager". */
+export function formatAlarmEnding({ kind, clearReason, clearedByName }: Alarm): string {
+  if (clearReason === "normal") return RECOVERY_TEXTS[kind];
+  // A newer server can send a reason that this version does not know.
+  const text = (clearReason && RULE_CHANGE_TEXTS[clearReason]) ?? "Ended";
+  return clearedByName ? `${text} by ${clearedByName}` : text;
+}
+
+/** "Acknowledged by Night shift at 14:16". Null if nobody has acknowledged the alarm. */
+export function formatAcknowledgement({ ackAt, ackByName }: Alarm, now: Timestamp): string | null {
+  if (ackAt === null) return null;
+  const preposition = dayjs(ackAt).isSame(now, "day") ? "at" : "on";
+  return `Acknowledged by ${ackByName} ${preposition} ${formatDateTime(ackAt, now)}`;
+}
+
+/** Null for an alarm without a threshold. */
+export function formatPeakValue({ channel, threshold, peakValue, unit }: Alarm): string | null {
+  return channel && threshold !== null && peakValue !== null ? formatRecordedValue(channel, peakValue, unit) : null;
+}
