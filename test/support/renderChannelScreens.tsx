@@ -26,10 +26,13 @@ export interface ChannelScreenOptions {
   /** The responses to the first changes of a channel or its codes. Later changes succeed. */
   readonly channelReplies?: readonly Response[];
   readonly routes?: Record<string, RouteHandler>;
+  /** Screens by route name, which add to the blank routes or replace them. */
+  readonly screens?: Record<string, ComponentType>;
 }
 
 const Stack = createNativeStackNavigator();
 const DESTINATION_NAMES = ["Home", "Device", "Devices", "AlarmRuleEdit", "WifiSetup"];
+const BLANK_SCREENS = Object.fromEntries(DESTINATION_NAMES.map((name) => [name, () => null]));
 const EMPTY_LIST = { items: [], nextCursor: null };
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] }));
@@ -85,10 +88,8 @@ export async function renderChannelScreens(options: ChannelScreenOptions = {}) {
           <Stack.Screen name="Favorites" component={FavoriteChannelsScreen as ComponentType} />
           <Stack.Screen name="ChannelEdit" component={ChannelEditScreen as ComponentType} />
           <Stack.Screen name="IrLearn" component={IrLearnScreen as ComponentType} />
-          {DESTINATION_NAMES.map((name) => (
-            <Stack.Screen key={name} name={name}>
-              {() => null}
-            </Stack.Screen>
+          {Object.entries({ ...BLANK_SCREENS, ...options.screens }).map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
           ))}
         </Stack.Navigator>
       </NavigationContainer>
@@ -112,5 +113,5 @@ export async function renderChannelScreens(options: ChannelScreenOptions = {}) {
     act(() => services.liveConnection.connection.set(connection));
   }
 
-  return { sentCommands, channelRequests, navigation, emitReport, setConnection };
+  return { services, sentCommands, channelRequests, navigation, emitReport, setConnection };
 }
