@@ -1,12 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { FakePushGateway } from "../../../dev/app/FakePushGateway";
 import { setAppState } from "../../support/appState";
 import { createAccount, createAlarmRule, createDevice, getChannel, type TestUser } from "../../support/backend";
-import { MemoryStorage } from "../../support/MemoryStorage";
+import { launchFromNotification } from "../../support/launchFromNotification";
 import { renderApp } from "../../support/renderApp";
 import { listPushes } from "../../support/simulator";
-import { createStorageItems, type InstallOptions } from "../../support/storageItems";
 import { waitUntil } from "../../support/waitUntil";
 
 async function raiseAlarm(owner: TestUser) {
@@ -17,14 +15,6 @@ async function raiseAlarm(owner: TestUser) {
     threshold: 8,
   });
   return device;
-}
-
-async function launchFromNotification(options: InstallOptions = {}) {
-  const storage = new MemoryStorage(createStorageItems(options));
-  const pushGateway = new FakePushGateway(storage);
-  await pushGateway.deliverNotification({ title: "Cold room 2", body: "Temperature is 9 °C", data: { type: "alarm" } });
-  pushGateway.tapNotification();
-  return renderApp({ storage, pushGateway });
 }
 
 function findSelectedAlarmsTab() {
