@@ -1,6 +1,8 @@
 from codecs import BOM_UTF8
 from datetime import UTC, datetime
 
+import pytest
+
 from tests.support.records import offset_time, save_report, save_reports, update_channel
 
 
@@ -64,3 +66,11 @@ def test_file_holds_each_reading_of_the_range_once_in_order(factory, device, exp
     rows = export_rows("readings", **{"from": offset_time(days=-29).isoformat(), "to": offset_time().isoformat()})
 
     assert [row["Temperature minimum (°C)"] for row in rows] == list(range(-29, 0))
+
+
+@pytest.mark.parametrize(("scale_max", "expected"), [(0.001, 0.000410012), (100, 41.0012), (10**7, 4100122.1)])
+def test_scaled_value_is_rounded_without_losing_resolution(factory, device, export_rows, scale_max, expected):
+    update_channel(factory, device, "adc", scale_max=scale_max)
+    save_report(factory, device, adc0=1679)
+
+    assert export_rows("readings")[0]["Analog in 1 maximum"] == expected

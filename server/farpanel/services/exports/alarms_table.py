@@ -13,6 +13,7 @@ from farpanel.services.exports.csv_format import (
     TableSource,
     convert_to_minutes,
     format_local_time,
+    round_measurement,
 )
 from farpanel.services.exports.record_batches import iterate_record_batches
 from farpanel.services.history.listing import load_rows_by_id
@@ -60,7 +61,7 @@ def _format_alarm(
         channel.name if channel else None,
         describe_condition(alarm.kind, alarm.condition, channel),
         alarm.threshold,
-        None if alarm.threshold is None else alarm.peak_value,
+        None if alarm.threshold is None else round_measurement(alarm.peak_value),
         alarm.unit,
         CLEAR_REASON_TEXTS.get(alarm.clear_reason, "Active"),
         user_names.get(alarm.cleared_by),

@@ -15,6 +15,7 @@ from farpanel.models import Device
 
 CONTENT_TYPE = "text/csv; charset=utf-8"
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
+LARGE_VALUE_MAGNITUDE = 1000
 
 CsvRow = Sequence[str | float | None]
 
@@ -56,6 +57,13 @@ def format_local_time(
 
 def convert_to_minutes(seconds: float | None) -> float | None:
     return None if seconds is None else round(seconds / 60, 2)
+
+
+def round_measurement(value: float | None) -> float | None:
+    """Cut a scaled ADC value from 17 digits to 6, which resolve its 4,096 steps. A large value keeps 2 decimals."""
+    if value is None:
+        return None
+    return float(f"{value:.6g}") if abs(value) < LARGE_VALUE_MAGNITUDE else round(value, 2)
 
 
 def _escape_formulas(row: CsvRow) -> CsvRow:

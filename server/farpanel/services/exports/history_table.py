@@ -10,6 +10,7 @@ from farpanel.services.exports.csv_format import (
     TableSource,
     convert_to_minutes,
     format_local_time,
+    round_measurement,
 )
 from farpanel.services.exports.history_wording import describe_action, describe_result
 from farpanel.services.exports.record_batches import iterate_record_batches
@@ -51,7 +52,7 @@ def _format_entry(entry: ResolvedHistoryEntry, time_zone: ZoneInfo) -> CsvRow:
         describe_result(entry),
         describe_condition(details.alarm_kind, details.condition, entry.channel),
         details.threshold,
-        None if details.threshold is None else details.value,
+        None if details.threshold is None else round_measurement(details.value),
         details.unit,
         convert_to_minutes(details.duration_sec),
         details.note,

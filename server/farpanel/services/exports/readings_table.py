@@ -8,7 +8,14 @@ from sqlalchemy import Row, text
 from farpanel.domain.enums import ChannelKind
 from farpanel.domain.readings import RECORDED_CHANNELS, align_to_readings, compute_average, split_time_range
 from farpanel.models import Device
-from farpanel.services.exports.csv_format import CsvRow, CsvTable, RowBatch, TableSource, format_local_time
+from farpanel.services.exports.csv_format import (
+    CsvRow,
+    CsvTable,
+    RowBatch,
+    TableSource,
+    format_local_time,
+    round_measurement,
+)
 from farpanel.services.readings.sql import STATISTIC_COLUMNS_SQL
 
 # 2,016 rows.
@@ -52,7 +59,9 @@ def _format_reading(reading: Row[*tuple[Any, ...]], time_zone: ZoneInfo) -> CsvR
     for channel, count, minimum, maximum, value_sum in zip(
         RECORDED_CHANNELS, values, values, values, values, strict=True
     ):
-        row += minimum, compute_average(value_sum, count, minimum, maximum) if count else None, maximum
+        statistics = minimum, compute_average(value_sum, count, minimum, maximum) if count else None, maximum
         if channel.kind is ChannelKind.ADC:
-            row.append(adc_units[channel.channel_index])
+            row += *map(round_measurement, statistics), adc_units[channel.channel_index]
+        else:
+            row += statistics
     return row
