@@ -13,9 +13,10 @@ export function formatRuleTiming({ holdSec, repeatMin }: AlarmRule): string {
   return `${holdText} · ${repeatMin === 0 ? "no repeat" : `repeats every ${formatRepeatInterval(repeatMin)}`}`;
 }
 
-/** The words after "every": "15 min" or "hour". */
+/** The words after "every": "15 min", "hour" or "day". */
 export function formatRepeatInterval(repeatMin: number): string {
-  return repeatMin === 60 ? "hour" : formatDuration(repeatMin * 60);
+  if (repeatMin === 60) return "hour";
+  return repeatMin === 1440 ? "day" : formatDuration(repeatMin * 60);
 }
 
 export function formatShelvingEnd(shelvedUntil: string, now: Timestamp): string {

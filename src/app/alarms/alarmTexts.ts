@@ -1,6 +1,7 @@
 import dayjs from "dayjs";
 
 import type { Alarm, Schemas } from "../../protocol/api/types";
+import { attachUnits } from "../format/attachUnits";
 import { formatRecordedValue } from "../format/recordedValues";
 import { formatDateTime, formatElapsedTime, type Timestamp } from "../format/times";
 import { formatAlarmTitle } from "./alarmTitles";
@@ -23,19 +24,19 @@ export function formatAlarmName(alarm: Alarm): string {
   return `${formatAlarmTitle(alarm)}, ${alarm.deviceName}`;
 }
 
-/** "Cold room 2 · since 14:20 (12 min)", or "Cold room 2 · 03:12 · 7 min" once the alarm has cleared. */
+/** "Cold room 2 · since 14:20 (12 min)", or "Cold room 2 · 03:12" once the alarm has cleared. */
 export function formatAlarmSubtitle({ deviceName, startedAt, clearedAt }: Alarm, now: Timestamp): string {
   const start = formatDateTime(startedAt, now);
-  const duration = formatElapsedTime(startedAt, clearedAt ?? now).replaceAll(" ", "\u00a0");
-  return clearedAt === null ? `${deviceName} · since ${start} (${duration})` : `${deviceName} · ${start} · ${duration}`;
+  if (clearedAt !== null) return attachUnits(`${deviceName} · ${start}`);
+  return attachUnits(`${deviceName} · since ${start} (${formatElapsedTime(startedAt, now)})`);
 }
 
-/** "Back to normal" only if the equipment recovered. Otherwise the cause: "Rule paused by Site manager". */
-export function formatAlarmEnding({ kind, clearReason, clearedByName }: Alarm): string {
-  if (clearReason === "normal") return RECOVERY_TEXTS[kind];
-  // A newer server can send a reason that this version does not know.
-  const text = (clearReason && RULE_CHANGE_TEXTS[clearReason]) ?? "Ended";
-  return clearedByName ? `${text} by ${clearedByName}` : text;
+/** "Back to normal after 7 min · peak 9.6 °C". Null while the alarm is active. */
+export function formatAlarmOutcome(alarm: Alarm): string | null {
+  if (alarm.clearedAt === null) return null;
+  const ending = `${formatClearReason(alarm)} after ${formatElapsedTime(alarm.startedAt, alarm.clearedAt)}`;
+  const peakText = formatPeakValue(alarm);
+  return attachUnits(peakText ? `${ending} · peak ${peakText}` : ending);
 }
 
 /** "Acknowledged by Night shift at 14:16". Null if nobody has acknowledged the alarm. */
@@ -48,4 +49,11 @@ export function formatAcknowledgement({ ackAt, ackByName }: Alarm, now: Timestam
 /** Null for an alarm without a threshold. */
 export function formatPeakValue({ channel, threshold, peakValue, unit }: Alarm): string | null {
   return channel && threshold !== null && peakValue !== null ? formatRecordedValue(channel, peakValue, unit) : null;
+}
+
+function formatClearReason({ kind, clearReason, clearedByName }: Alarm): string {
+  if (clearReason === "normal") return RECOVERY_TEXTS[kind];
+  // A newer server can send a reason that this version does not know.
+  const text = (clearReason && RULE_CHANGE_TEXTS[clearReason]) ?? "Ended";
+  return clearedByName ? `${text} by ${clearedByName}` : text;
 }

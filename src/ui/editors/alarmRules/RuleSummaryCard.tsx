@@ -1,5 +1,6 @@
 import type { RuleFormValues } from "../../../app/alarmRules/ruleFormValues";
 import { buildRuleSummary } from "../../../app/alarmRules/ruleSummary";
+import { attachUnits } from "../../../app/format/attachUnits";
 import type { Channel } from "../../../protocol/api/types";
 import { Card } from "../../components/Card";
 import { StrongText } from "../../components/StrongText";
@@ -10,7 +11,7 @@ export function RuleSummaryCard({ values, channel }: { readonly values: RuleForm
     <Card>
       <ThemedText variant="lead">
         {buildRuleSummary(values, channel).map((part, index) =>
-          typeof part === "string" ? part : <StrongText key={index}>{part.strong}</StrongText>,
+          typeof part === "string" ? part : <StrongText key={index}>{attachUnits(part.strong)}</StrongText>,
         )}
       </ThemedText>
     </Card>

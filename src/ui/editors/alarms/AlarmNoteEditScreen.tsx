@@ -11,6 +11,7 @@ import { ScreenLayout } from "../../components/ScreenLayout";
 import { TextField } from "../../components/TextField";
 import { ThemedText } from "../../components/ThemedText";
 import type { RootScreenProps } from "../../navigation/routes";
+import { SPACING } from "../../theme/metrics";
 import { ChangesOfflineBanner } from "../ChangesOfflineBanner";
 import { SaveErrorBanner } from "../SaveErrorBanner";
 import { UnsavedChangesGuard } from "../UnsavedChangesGuard";
@@ -55,5 +56,5 @@ export function AlarmNoteEditScreen({ navigation, route: { params } }: RootScree
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 132, maxHeight: 220, paddingVertical: 12, textAlignVertical: "top" },
+  input: { minHeight: 132, maxHeight: 220, paddingVertical: SPACING.gap, textAlignVertical: "top" },
 });

@@ -66,7 +66,7 @@ export function AlarmRuleListScreen({ deviceId }: Pick<DeviceTabProps<"Rules">, 
         <EmptyListMessage
           icon="add_alert"
           title="No rules yet"
-          message="A rule watches one sensor, input or output, and alerts every member when it goes out of line."
+          message="A rule raises an alarm when, for example, a room gets too warm or a door stays open."
           action={canEdit ? addAction : undefined}
         />
       ) : (

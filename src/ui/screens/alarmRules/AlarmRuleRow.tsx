@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useSetRuleShelving, useUpdateAlarmRule } from "../../../app/alarmRules/alarmRuleQueries";
 import { formatRuleTiming, formatRuleTitle, formatShelvingEnd } from "../../../app/alarmRules/alarmRuleTexts";
 import { getErrorMessage } from "../../../app/errors/errorMessages";
+import { attachUnits } from "../../../app/format/attachUnits";
 import { useIsOffline } from "../../../app/live/useIsOffline";
 import type { AlarmRule, Channel } from "../../../protocol/api/types";
 import { Badge } from "../../components/Badge";
@@ -76,8 +77,8 @@ export const AlarmRuleRow = memo(function AlarmRuleRow({ rule, channel, inAlarm,
           .join(", ")}
         icon={inAlarm ? "warning" : CHANNEL_ICONS[channel.kind]}
         iconTone={inAlarm ? "danger" : "secondary"}
-        title={title}
-        subtitle={timing}
+        title={attachUnits(title)}
+        subtitle={attachUnits(timing)}
       />
       {rule.shelvedUntil && (
         <View style={styles.notice}>

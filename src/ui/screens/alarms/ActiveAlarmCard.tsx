@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 
 import { formatAcknowledgement, formatAlarmSubtitle } from "../../../app/alarms/alarmTexts";
 import { formatAlarmTitle } from "../../../app/alarms/alarmTitles";
+import { attachUnits } from "../../../app/format/attachUnits";
 import type { Alarm } from "../../../protocol/api/types";
 import { Card } from "../../components/Card";
 import { Icon } from "../../components/Icon";
@@ -48,7 +49,7 @@ export const ActiveAlarmCard = memo(function ActiveAlarmCard({ alarm, now }: Ala
           tone={acknowledgement ? "warning" : "danger"}
         />
         <View style={styles.texts}>
-          <ThemedText variant="name">{title}</ThemedText>
+          <ThemedText variant="name">{attachUnits(title)}</ThemedText>
           <Subtitle>{subtitle}</Subtitle>
         </View>
         <Icon name="chevron_right" tone="secondary" />
@@ -57,7 +58,7 @@ export const ActiveAlarmCard = memo(function ActiveAlarmCard({ alarm, now }: Ala
         {alarm.threshold !== null && <AlarmValues alarm={alarm} />}
         {acknowledgement && (
           <View style={[styles.acknowledgement, !alarm.note && styles.lastRow]}>
-            <ThemedText variant="caption" style={styles.texts}>
+            <ThemedText variant="caption" style={styles.acknowledgementText}>
               {acknowledgement}
             </ThemedText>
             <NoteButton alarm={alarm} />
@@ -79,6 +80,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   details: { marginLeft: ICON_SIZE + ICON_GAP },
   acknowledgement: { flexDirection: "row", alignItems: "center", gap: SPACING.small, marginVertical: -SPACING.tiny },
+  acknowledgementText: { flex: 1, paddingVertical: 10 },
   lastRow: { marginBottom: -SPACING.gap },
   action: { marginTop: SPACING.small },
   pressed: { opacity: OPACITIES.pressed },

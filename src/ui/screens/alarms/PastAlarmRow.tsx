@@ -1,30 +1,28 @@
 import { memo } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import {
-  formatAcknowledgement,
-  formatAlarmEnding,
-  formatAlarmSubtitle,
-  formatPeakValue,
-} from "../../../app/alarms/alarmTexts";
+import { formatAcknowledgement, formatAlarmOutcome, formatAlarmSubtitle } from "../../../app/alarms/alarmTexts";
 import { formatAlarmTitle } from "../../../app/alarms/alarmTitles";
+import { attachUnits } from "../../../app/format/attachUnits";
 import { ListRow } from "../../components/ListRow";
 import { Subtitle } from "../../components/Subtitle";
-import { useIsLargeText } from "../../theme/useIsLargeText";
+import { SPACING } from "../../theme/metrics";
 import { AcknowledgeButton } from "./AcknowledgeButton";
 import type { AlarmItemProps } from "./ActiveAlarmCard";
 import { AlarmNote } from "./AlarmNote";
 import { NoteButton } from "./NoteButton";
 import { useOpenAlarm } from "./useOpenAlarm";
 
+const MIN_SIDE_BY_SIDE_WIDTH = 360;
+
 export const PastAlarmRow = memo(function PastAlarmRow({ alarm, now }: AlarmItemProps) {
   const openProps = useOpenAlarm(alarm);
-  const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
   const title = formatAlarmTitle(alarm);
-  const peakText = formatPeakValue(alarm);
   // The first line has the alarm's date, so the acknowledgement repeats it only if it differs.
   const acknowledgement = formatAcknowledgement(alarm, alarm.startedAt);
-  const outcome = [formatAlarmEnding(alarm), peakText && `peak ${peakText}`].filter(Boolean).join(" · ");
-  const lines = [formatAlarmSubtitle(alarm, now), outcome, acknowledgement];
+  const lines = [formatAlarmSubtitle(alarm, now), formatAlarmOutcome(alarm), acknowledgement];
   const acknowledgeButton = !acknowledgement && <AcknowledgeButton key={alarm.id} alarm={alarm} />;
 
   return (
@@ -34,7 +32,7 @@ export const PastAlarmRow = memo(function PastAlarmRow({ alarm, now }: AlarmItem
         aria-label={[title, ...lines, alarm.note].filter(Boolean).join(", ")}
         icon={acknowledgement ? "check_circle" : "error"}
         iconTone={acknowledgement ? "secondary" : "warning"}
-        title={title}
+        title={attachUnits(title)}
         subtitle={
           <>
             {lines.map((line, index) => (
@@ -43,9 +41,13 @@ export const PastAlarmRow = memo(function PastAlarmRow({ alarm, now }: AlarmItem
             <AlarmNote note={alarm.note} />
           </>
         }
-        trailing={acknowledgement ? <NoteButton alarm={alarm} /> : !isLargeText && acknowledgeButton}
+        trailing={acknowledgement ? <NoteButton alarm={alarm} /> : !isStacked && acknowledgeButton}
       />
-      {isLargeText && acknowledgeButton}
+      {isStacked && acknowledgeButton && <View style={styles.stackedButton}>{acknowledgeButton}</View>}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  stackedButton: { alignSelf: "flex-end", marginTop: -SPACING.small, paddingHorizontal: SPACING.card },
 });

@@ -1,0 +1,30 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { ACKNOWLEDGED, buildAlarm } from "../../../support/alarmFactories";
+import { renderAlarmScreens } from "../../../support/renderAlarmScreens";
+import { pressControl } from "../../../support/renderChannelScreens";
+
+async function typeNote(text: string) {
+  await renderAlarmScreens("Alarms", { alarms: [buildAlarm(ACKNOWLEDGED)] });
+  await pressControl("button", /^Add note/);
+  fireEvent.changeText(screen.getByLabelText("What was done"), text);
+}
+
+it("refuses a note of 501 characters", async () => {
+  await typeNote("a".repeat(501));
+  await pressControl("button", "Save");
+  expect(screen.getByRole("alert")).toHaveTextContent("Use at most 500 characters.");
+});
+
+it("keeps the text when the save fails", async () => {
+  await typeNote("Closed the door");
+  await pressControl("button", "Save");
+  expect(screen.getByText("Not saved")).toBeOnTheScreen();
+  expect(screen.getByDisplayValue("Closed the door")).toBeOnTheScreen();
+});
+
+it("asks before discarding a typed note", async () => {
+  await typeNote("Closed the door");
+  await pressControl("button", "Back");
+  expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
+});
