@@ -6,7 +6,7 @@ import { getRecordedDecimalCount } from "../format/recordedValues";
 import { formatDate, formatDateTime, formatTime } from "../format/times";
 import type { ReadingStatistics, Trend } from "./buildTrend";
 import type { Threshold } from "./thresholds";
-import { DAY_MS, isCurrentWindow, type TimeSpan, TREND_RANGES, type TrendWindow } from "./trendWindows";
+import { DAY_MS, HOUR_MS, isCurrentWindow, type TimeSpan, TREND_RANGES, type TrendWindow } from "./trendWindows";
 
 const MAX_NAMED_GAP_COUNT = 3;
 
@@ -34,9 +34,10 @@ export function describeStatistics(channel: ChannelSummary, statistics: ReadingS
 /** "14:00 – 14:30", "6 Jan, 22:30 – 7 Jan, 01:00", or "4 Jan – 10 Jan" from a week on. */
 export function formatTimeSpan({ startTime, endTime }: TimeSpan, now: number, separator = "–"): string {
   if (endTime - startTime >= 7 * DAY_MS) {
-    // The days that lie mostly inside. Fixed intervals miss midnight by an hour across a clock change.
-    const [firstDay, lastDay] = [startTime + DAY_MS / 2 - 1, endTime - DAY_MS / 2];
-    return `${formatDate(firstDay, now)} ${separator} ${formatDate(lastDay, now)}`;
+    // Across a clock change, fixed intervals miss midnight by an hour, which does not count as a day.
+    const [firstDay, lastDay] = [startTime + HOUR_MS, endTime - HOUR_MS - 1];
+    const isWithinOneYear = dayjs(firstDay).isSame(lastDay, "year");
+    return `${formatDate(firstDay, isWithinOneYear ? lastDay : now)} ${separator} ${formatDate(lastDay, now)}`;
   }
   const isWithinOneDay = dayjs(endTime - 1).isSame(startTime, "day") && endTime - startTime < DAY_MS;
   const endText = isWithinOneDay ? formatTime(endTime) : `${formatDate(endTime, now)}, ${formatTime(endTime)}`;

@@ -1,7 +1,7 @@
 import dayjs from "dayjs";
 
 const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 const READING_INTERVAL_MS = 5 * MINUTE_MS;
 const RETENTION_PERIOD_MS = 3 * 366 * DAY_MS;

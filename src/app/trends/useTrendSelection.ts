@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import type { TrendPeriod } from "./trendWindows";
 
@@ -17,18 +17,27 @@ export interface TrendSelection {
 
 export type UpdateTrendSelection = (changes: Partial<TrendSelection>) => void;
 
-/** Each new `request` object replaces the selection, even if its values equal those of the last one. */
-export function useTrendSelection(request: TrendRequest | undefined): [TrendSelection, UpdateTrendSelection] {
-  const [appliedRequest, setAppliedRequest] = useState(request);
+/** A request replaces the selection and is then cleared, so that an equal request can follow. */
+export function useTrendSelection(
+  request: TrendRequest,
+  clearRequest: () => void,
+): [TrendSelection, UpdateTrendSelection] {
+  const requestKey = [request.channelId, request.at].join("");
+  const [appliedKey, setAppliedKey] = useState(requestKey);
   const [selection, setSelection] = useState(() => createSelection(request));
-  if (request && request !== appliedRequest) {
-    setAppliedRequest(request);
-    setSelection(createSelection(request));
+  if (requestKey !== appliedKey) {
+    setAppliedKey(requestKey);
+    if (requestKey) setSelection(createSelection(request));
   }
+
+  useEffect(() => {
+    if (requestKey) clearRequest();
+  }, [requestKey, clearRequest]);
+
   return [selection, (changes) => setSelection((previousSelection) => ({ ...previousSelection, ...changes }))];
 }
 
-function createSelection({ channelId, at }: TrendRequest = {}): TrendSelection {
+function createSelection({ channelId, at }: TrendRequest): TrendSelection {
   const time = at === undefined ? undefined : Date.parse(at);
   return { channelId, period: { rangeId: "24h", centerTime: time }, inspectedTime: time };
 }

@@ -1,6 +1,6 @@
 import { formatFixedNumber } from "../format/numbers";
 
-const MAX_STEP_COUNT = 4;
+const MAX_STEP_COUNT = 6;
 const STEP_MULTIPLIERS = [1, 2, 5];
 // A threshold further than this many data spans from the data would flatten the bars.
 const MAX_THRESHOLD_DISTANCE = 4;

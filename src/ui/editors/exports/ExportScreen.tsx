@@ -5,7 +5,7 @@ import { useDeviceSummary } from "../../../app/devices/useDeviceSummary";
 import { getCreationErrors } from "../../../app/exports/exportMessages";
 import { type ExportPeriod, resolveDateRange } from "../../../app/exports/exportPeriods";
 import { type ExportJob, useCreateExport } from "../../../app/exports/exportQueries";
-import { useConnection } from "../../../app/live/useConnection";
+import { useIsOffline } from "../../../app/live/useIsOffline";
 import { Banner } from "../../components/Banner";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { ScreenLayout } from "../../components/ScreenLayout";
@@ -24,7 +24,7 @@ interface ExportValues {
 export function ExportScreen({ navigation, route }: RootScreenProps<"Export">) {
   const { deviceId } = route.params;
   const deviceName = useDeviceSummary(deviceId)?.name;
-  const isOffline = useConnection().status === "offline";
+  const isOffline = useIsOffline();
   const scrollRef = useRef<ScrollView>(null);
   const [values, setValues] = useState<ExportValues>({ kind: "readings", period: "last30Days" });
   const { data: createdJob, error, isPending, mutate, reset } = useCreateExport(deviceId);

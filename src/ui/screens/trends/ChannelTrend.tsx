@@ -44,7 +44,7 @@ export function ChannelTrend(props: TrendControlsProps) {
             onClose={() => inspectTime(undefined)}
           />
         ) : (
-          <CurrentValueReadout channel={channel} lastSeen={device.lastSeen} now={now} />
+          <CurrentValueReadout channel={channel} lastSeen={device.lastSeen} hasBars={Boolean(chartData)} now={now} />
         )}
         {chartData ? (
           <TrendChart {...chartData} inspectedInterval={inspectedInterval} onInspect={inspectTime} />

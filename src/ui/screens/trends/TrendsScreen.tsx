@@ -6,9 +6,9 @@ import { QueryPlaceholder } from "../../editors/QueryPlaceholder";
 import type { DeviceTabProps } from "../../navigation/routes";
 import { ChannelTrend } from "./ChannelTrend";
 
-export function TrendsScreen({ deviceId, route }: Pick<DeviceTabProps<"Trends">, "deviceId" | "route">) {
+export function TrendsScreen({ deviceId, navigation, route }: DeviceTabProps<"Trends">) {
   const deviceQuery = useDevice(deviceId);
-  const [selection, updateSelection] = useTrendSelection(route.params);
+  const [selection, updateSelection] = useTrendSelection(route.params ?? {}, () => navigation.replaceParams({}));
   const device = deviceQuery.data;
   const channels = listRecordedChannels(device?.channels ?? []);
   const channel = channels.find(({ id }) => id === selection.channelId) ?? channels[0];

@@ -13,20 +13,26 @@ import { Subtitle } from "../../components/Subtitle";
 import { ValueWithUnit } from "../../components/ValueWithUnit";
 import { SPACING } from "../../theme/metrics";
 
+const BLANK_LINE = "\u00a0";
+
 interface CurrentValueReadoutProps {
   readonly channel: Channel;
   readonly lastSeen: string | null;
+  readonly hasBars: boolean;
   readonly now: number;
 }
 
-export function CurrentValueReadout({ channel, lastSeen, now }: CurrentValueReadoutProps) {
+export function CurrentValueReadout({ channel, lastSeen, hasBars, now }: CurrentValueReadoutProps) {
   const isLive = useDeviceConnection(channel.deviceId).canControl;
   const { value, inAlarm } = channel.state;
   const liveCaption = inAlarm ? "Now · in alarm" : "Now";
   const staleCaption = lastSeen === null ? "Never connected" : `Last reading ${formatDateTime(lastSeen, now)}`;
   const liveTone = inAlarm ? "danger" : "default";
   return (
-    <Readout caption={isLive ? liveCaption : staleCaption} detail={lastSeen && "Tap a bar, or hold and slide"}>
+    <Readout
+      caption={isLive ? liveCaption : staleCaption}
+      detail={hasBars ? "Tap a bar, or hold and slide" : BLANK_LINE}
+    >
       {value === null ? (
         <ValueWithUnit value={NO_READING_TEXT} tone="secondary" />
       ) : (
@@ -69,7 +75,7 @@ export function IntervalReadout({ channel, interval, now, onClose }: IntervalRea
 
 interface ReadoutProps {
   readonly caption: string;
-  readonly detail: string | null;
+  readonly detail: string;
   readonly children: ReactNode;
 }
 

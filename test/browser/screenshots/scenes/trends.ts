@@ -1,0 +1,77 @@
+import type { AppPage } from "../../support/createAppPage";
+import { createColdRoom, createDeviceWithLongTexts, setPageHeight } from "../../support/dashboardSetup";
+import { openGuestRecordsTab, openRecordsTab } from "../../support/recordsSetup";
+import type { Scene } from "../Scene";
+
+const READINGS_URL = "**/api/v1/channels/*/readings*";
+
+function getChart({ page }: AppPage) {
+  return page.getByRole("slider", { name: /^Chart of/ });
+}
+
+function createChartScene(name: string, rangeLabel: string, act?: Scene["arrange"]): Scene {
+  return {
+    name,
+    beforeCapture: setPageHeight(844),
+    async arrange(appPage) {
+      await openRecordsTab(appPage, "Trends");
+      await appPage.page.getByRole("radio", { name: rangeLabel }).click();
+      await getChart(appPage).waitFor();
+      await act?.(appPage);
+    },
+  };
+}
+
+export const scenes: Scene[] = [
+  createChartScene("trends-day", "24 h"),
+  createChartScene("trends-month", "30 d"),
+  createChartScene("trends-year", "1 y"),
+  createChartScene("trends-inspected", "7 d", async (appPage) => {
+    await appPage.page.getByRole("button", { name: "Earlier" }).click();
+    await getChart(appPage).click();
+    await appPage.page.getByRole("button", { name: "Show the current value" }).waitFor();
+  }),
+  createChartScene("trends-phone-offline", "6 h", async ({ page, disconnectNetwork }) => {
+    await disconnectNetwork();
+    await page.getByText(/^Last reading/).waitFor();
+  }),
+  {
+    name: "trends-guest",
+    async arrange(appPage) {
+      await openGuestRecordsTab(appPage, "Trends");
+      await getChart(appPage).waitFor();
+    },
+  },
+  {
+    name: "trends-long-texts",
+    beforeCapture: setPageHeight(844),
+    async arrange(appPage) {
+      await openRecordsTab(appPage, "Trends", await createDeviceWithLongTexts());
+      await appPage.page.getByRole("button", { name: /^Channel:/ }).click();
+      await appPage.page.getByRole("radio", { name: "Emergency compressor" }).last().click();
+      await appPage.page.getByRole("slider", { name: /litres/ }).waitFor();
+    },
+  },
+  {
+    name: "trends-never-connected",
+    async arrange(appPage) {
+      await openRecordsTab(appPage, "Trends", await createColdRoom({ online: false }));
+      await appPage.page.getByText("No readings in this period").waitFor();
+    },
+  },
+  {
+    name: "trends-loading",
+    async arrange(appPage) {
+      await appPage.page.route(READINGS_URL, () => undefined);
+      await openRecordsTab(appPage, "Trends");
+    },
+  },
+  {
+    name: "trends-error",
+    async arrange(appPage) {
+      await appPage.page.route(READINGS_URL, (route) => route.abort());
+      await openRecordsTab(appPage, "Trends");
+      await appPage.page.getByText("Couldn’t load the chart").waitFor();
+    },
+  },
+];
