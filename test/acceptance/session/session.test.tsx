@@ -3,7 +3,13 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { storageKeys } from "../../../src/storage/storageKeys";
 import { createAccount, createDevice } from "../../support/backend";
 import { renderApp } from "../../support/renderApp";
+import { pressButtons, signInWithPassword } from "../../support/userActions";
 import { waitUntil } from "../../support/waitUntil";
+
+async function signOut() {
+  await pressButtons("Settings", "Sign out", "Sign out of this phone");
+  await screen.findByRole("button", { name: "Try test device" });
+}
 
 it("opens the device list for a stored account", async () => {
   await renderApp({ account: await createAccount() });
@@ -30,6 +36,30 @@ it("stores nothing about the account's devices after sign-out", async () => {
   await app.services.sessionManager.signOut();
 
   expect([...app.storage.items.values()].join()).not.toContain(device.id);
+});
+
+it("shows the next account nothing of the previous one, even offline", async () => {
+  const [firstAccount, secondAccount] = await Promise.all([createAccount(), createAccount()]);
+  const device = await createDevice(firstAccount);
+  const app = await renderApp({ account: firstAccount });
+  await waitUntil(() => app.storage.items.get(storageKeys.offlineCache)?.includes(device.id));
+  await signOut();
+  app.network.disconnect();
+
+  await app.services.sessionManager.signIn(secondAccount.credentials);
+
+  await screen.findByText("Couldn’t load your devices");
+  expect(screen.queryByText(device.name)).toBeNull();
+});
+
+it("signs in again after a sign-out", async () => {
+  const account = await createAccount();
+  await renderApp({ account });
+  await signOut();
+
+  await signInWithPassword(account);
+
+  expect(await screen.findByText("No devices yet")).toBeOnTheScreen();
 });
 
 it("revokes the token of an offline sign-out at the next launch", async () => {
