@@ -9,7 +9,7 @@ import { useTrend } from "../../../app/trends/useTrend";
 import { Card } from "../../components/Card";
 import { RaisedButton } from "../../components/RaisedButton";
 import { ScrollContainer } from "../../components/ScrollContainer";
-import type { RootNavigation } from "../../navigation/routes";
+import type { DeviceTabProps } from "../../navigation/routes";
 import { StaleDataBanner } from "../StaleDataBanner";
 import { ChartPlaceholder } from "./ChartPlaceholder";
 import { PeriodStepper } from "./PeriodStepper";
@@ -20,7 +20,7 @@ import { TrendSummary } from "./TrendSummary";
 
 export function ChannelTrend(props: TrendControlsProps) {
   const { device, channel, selection, onChange } = props;
-  const navigation = useNavigation<RootNavigation>();
+  const navigation = useNavigation<DeviceTabProps<"Trends">["navigation"]>();
   const now = useCurrentTime();
   const trendQuery = useTrend(channel.id, selection.period, useIsFocused());
   const rules = useChannelRules(device.id, channel.id);
@@ -47,7 +47,12 @@ export function ChannelTrend(props: TrendControlsProps) {
           <CurrentValueReadout channel={channel} lastSeen={device.lastSeen} hasBars={Boolean(chartData)} now={now} />
         )}
         {chartData ? (
-          <TrendChart {...chartData} inspectedInterval={inspectedInterval} onInspect={inspectTime} />
+          <TrendChart
+            {...chartData}
+            inspectedInterval={inspectedInterval}
+            onInspect={inspectTime}
+            onScrubChange={(isScrubbing) => navigation.setOptions({ swipeEnabled: !isScrubbing })}
+          />
         ) : (
           <ChartPlaceholder query={trendQuery} hasConnected={device.lastSeen !== null} />
         )}

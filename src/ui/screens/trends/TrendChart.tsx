@@ -19,6 +19,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 interface TrendChartProps extends ChartData {
   readonly inspectedInterval: TrendInterval | undefined;
   readonly onInspect: (time: number) => void;
+  readonly onScrubChange: (isScrubbing: boolean) => void;
 }
 
 export function TrendChart({
@@ -29,6 +30,7 @@ export function TrendChart({
   now,
   inspectedInterval,
   onInspect,
+  onScrubChange,
 }: TrendChartProps) {
   const [size, handleLayout] = useLayoutSize();
   const { intervals, window } = trend;
@@ -62,8 +64,12 @@ export function TrendChart({
       .withTestId("trend-scrub")
       .runOnJS(true)
       .activateAfterLongPress(SCRUB_DELAY_MS)
-      .onStart(inspectPosition)
-      .onUpdate(inspectPosition),
+      .onStart((event) => {
+        onScrubChange(true);
+        inspectPosition(event);
+      })
+      .onUpdate(inspectPosition)
+      .onEnd(() => onScrubChange(false)),
     Gesture.Tap().withTestId("trend-tap").runOnJS(true).maxDistance(MAX_TAP_DISTANCE).onStart(inspectPosition),
   );
 
