@@ -10,7 +10,10 @@ export type SummaryPart = string | { readonly strong: string };
 
 /** "Alarm when Room temp stays above 8 °C for 1 min. Remind every 15 min until someone acknowledges." */
 export function buildRuleSummary(values: RuleFormValues, channel: Channel): SummaryPart[] {
-  return [...buildTriggerSentence(values, channel), " ", ...buildRepeatSentence(values)];
+  const parts = [...buildTriggerSentence(values, channel), " ", ...buildRepeatSentence(values)];
+  const hasDeadband = hasThreshold(values.condition) && getFieldNumber(values, "deadband") !== 0;
+  const clearingText = hasDeadband && formatClearingValue(values, channel);
+  return clearingText ? [...parts, ` ${clearingText}.`] : parts;
 }
 
 /** "Clears at 7.5 °C". Null until the threshold and the deadband are valid. */

@@ -2,6 +2,7 @@ import type { QueryClient, QueryKey } from "@tanstack/react-query";
 
 import type { Device, DeviceSummary, LiveEvents } from "../../protocol/api/types";
 import { queryKeys } from "../query/queryKeys";
+import { queueRefresh } from "../query/queueRefresh";
 import { refreshQueries } from "../query/refreshQueries";
 import { applyDeviceState, applyDeviceStatus, type DeviceStateEvent } from "./applyDeviceState";
 
@@ -17,7 +18,9 @@ export function cacheDeviceState(queryClient: QueryClient, event: DeviceStateEve
 }
 
 export function refreshResource(queryClient: QueryClient, { resource, deviceId }: InvalidateEvent): void {
-  for (const queryKey of getResourceKeys(resource, deviceId ?? "")) void refreshQueries(queryClient, queryKey);
+  // Each new peak value is an event, so a failure of a whole site sends several per second.
+  const refresh = resource === "alarms" ? queueRefresh : refreshQueries;
+  for (const queryKey of getResourceKeys(resource, deviceId ?? "")) void refresh(queryClient, queryKey);
 }
 
 function getResourceKeys(resource: InvalidateEvent["resource"], deviceId: string): QueryKey[] {

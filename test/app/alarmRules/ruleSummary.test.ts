@@ -6,6 +6,10 @@ const VALUES = getInitialRuleValues(ROOM_TEMP, buildAlarmRule());
 
 it.each([
   [{}, "Alarm when Room temp stays above 8 °C for 1 min. Remind every 15 min until someone acknowledges."],
+  [
+    { repeatMin: "0", deadband: "0.5" },
+    "Alarm when Room temp stays above 8 °C for 1 min. Notify once, with no reminders. Clears at 7.5 °C.",
+  ],
   [{ holdSec: "0", repeatMin: "0" }, "Alarm when Room temp is above 8 °C. Notify once, with no reminders."],
   [
     { threshold: "-", holdSec: "3601", repeatMin: "60" },

@@ -11,7 +11,11 @@ export function RuleSummaryCard({ values, channel }: { readonly values: RuleForm
     <Card>
       <ThemedText variant="lead">
         {buildRuleSummary(values, channel).map((part, index) =>
-          typeof part === "string" ? part : <StrongText key={index}>{attachUnits(part.strong)}</StrongText>,
+          typeof part === "string" ? (
+            attachUnits(part)
+          ) : (
+            <StrongText key={index}>{attachUnits(part.strong)}</StrongText>
+          ),
         )}
       </ThemedText>
     </Card>

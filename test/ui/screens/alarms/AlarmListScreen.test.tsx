@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { refreshResource } from "../../../../src/app/live/cacheUpdates";
 import { ACKNOWLEDGED, buildAlarm, CLEARED, DOOR } from "../../../support/alarmFactories";
 import { buildErrorResponse } from "../../../support/commandFixtures";
 import { renderAlarmScreens } from "../../../support/renderAlarmScreens";
@@ -93,4 +94,17 @@ it("shows active alarms even if the past ones fail to load", async () => {
   await renderAlarmScreens("Alarms", { routes: { "GET /alarms": listAlarms } });
   expect(screen.getByText("Room temp above 8 °C")).toBeOnTheScreen();
   expect(screen.getByText("Couldn’t load past alarms")).toBeOnTheScreen();
+});
+
+it("loads alarms while live events arrive faster than responses", async () => {
+  const listAlarms = ({ url }: Request) =>
+    new Promise((resolve) => setTimeout(resolve, 600, { items: url.includes("active") ? [buildAlarm()] : [] }));
+  const { services } = await renderAlarmScreens("Alarms", { routes: { "GET /alarms": listAlarms } });
+
+  for (let eventCount = 0; eventCount < 10; eventCount += 1) {
+    refreshResource(services.queryClient, { resource: "alarms", deviceId: "device-1" });
+    await advanceTime(200);
+  }
+
+  expect(screen.getByText("Room temp above 8 °C")).toBeOnTheScreen();
 });
