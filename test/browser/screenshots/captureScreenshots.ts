@@ -5,6 +5,7 @@ import { parseArgs } from "node:util";
 import type { Browser } from "playwright-core";
 
 import { REPOSITORY_ROOT } from "../../support/serverProcess";
+import { setColorScheme, shareColorSchemeQuery } from "../support/colorScheme";
 import { createAppPage } from "../support/createAppPage";
 import { startBrowserEnvironment } from "../support/startBrowserEnvironment";
 import type { Scene } from "./Scene";
@@ -45,10 +46,11 @@ async function captureScene(browser: Browser, scene: Scene, variants: readonly V
   const getImagePath = (suffix: string) => path.join(OUTPUT_DIRECTORY, `${scene.name}.${suffix}.png`);
   try {
     await rm(getImagePath("failure"), { force: true });
+    await shareColorSchemeQuery(page);
     await scene.arrange(appPage);
     for (const { name, colorScheme, viewport } of variants) {
       await page.setViewportSize(viewport);
-      await page.emulateMedia({ colorScheme });
+      await setColorScheme(page, colorScheme);
       await scene.beforeCapture?.(appPage);
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       await page.screenshot({ path: getImagePath(name) });
