@@ -20,10 +20,9 @@ export function useConfirmEmail(): UseMutationResult<User, Error, Schemas["Confi
 }
 
 export function useDeleteAccount(): UseMutationResult<unknown, Error, Schemas["DeleteAccountRequest"]> {
-  const { api, queryClient, sessionManager } = useServices();
+  const { queryClient, sessionManager } = useServices();
   return useMutation({
-    mutationFn: (body) => api.DELETE("/api/v1/me", { body }),
-    onSuccess: () => sessionManager.signOut(),
+    mutationFn: (body) => sessionManager.deleteAccount(body),
     onError: async (error) => {
       if (hasErrorCode(error, "ownedDevicesUnconfirmed")) await refreshQueries(queryClient, queryKeys.ownedDevices);
     },

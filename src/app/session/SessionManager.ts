@@ -1,5 +1,6 @@
 import { type ApiClient, createApiClient, unwrapResponse } from "../../protocol/api/apiClient";
-import type { Credentials } from "../../protocol/api/types";
+import { hasErrorCode } from "../../protocol/api/ApiError";
+import type { Credentials, Schemas } from "../../protocol/api/types";
 import { storageKeys } from "../../storage/storageKeys";
 import { StoredValue } from "../../storage/StoredValue";
 import type { OfflineCache } from "../query/OfflineCache";
@@ -16,6 +17,7 @@ export class SessionManager {
   private readonly accountCredentials: StoredValue<Credentials>;
   private readonly guestCredentials: StoredValue<Credentials>;
   private readonly signOutQueue: SignOutQueue;
+  private isDeletingAccount = false;
 
   constructor(
     private readonly adapters: Adapters,
@@ -70,8 +72,21 @@ export class SessionManager {
     ]);
   }
 
+  /** Ends in a sign-out. The live channel can see the revoked token before the response arrives. */
+  async deleteAccount(body: Schemas["DeleteAccountRequest"]): Promise<void> {
+    this.isDeletingAccount = true;
+    try {
+      await this.api.DELETE("/api/v1/me", { body }).finally(() => (this.isDeletingAccount = false));
+    } catch (error) {
+      if (hasErrorCode(error, "unauthorized")) this.expireSession();
+      throw error;
+    }
+    await this.signOut();
+  }
+
   /** Ends the session after the server has refused its token. */
   expireSession(): void {
+    if (this.isDeletingAccount) return;
     const { status, credentials } = this.session.get();
     if (status === "guest") {
       this.guestCredentials.remove().catch(this.reportStorageError);

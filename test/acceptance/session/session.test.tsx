@@ -73,6 +73,23 @@ it("revokes the token of an offline sign-out at the next launch", async () => {
   await waitFor(() => expect(account.api.GET("/api/v1/me")).rejects.toMatchObject({ code: "unauthorized" }));
 });
 
+it("returns to Start when the token is refused before the account deletion responds", async () => {
+  const account = await createAccount();
+  const { api, sessionManager } = (await renderApp({ account })).services;
+  api.use({
+    async onResponse({ request }) {
+      if (request.method === "DELETE") await expect(api.GET("/api/v1/me")).rejects.toThrow("unauthorized");
+    },
+  });
+  const statuses: string[] = [];
+  sessionManager.session.subscribe(() => statuses.push(sessionManager.session.get().status));
+
+  await sessionManager.deleteAccount({ password: account.password });
+
+  await screen.findByRole("button", { name: "Try test device" });
+  expect(statuses).toEqual(["signedOut"]);
+});
+
 it("keeps the guest identity across launches", async () => {
   const firstApp = await renderApp();
   await firstApp.services.sessionManager.startGuestSession();

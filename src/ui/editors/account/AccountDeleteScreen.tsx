@@ -28,7 +28,11 @@ export function AccountDeleteScreen({ navigation }: RootScreenProps<"AccountDele
   return (
     <ScreenLayout header={<ScreenHeader title="Delete account" subtitle={email} onBack={navigation.goBack} />}>
       <FormContainer>
-        {query.data ? <AccountDeleteForm ownedDevices={query.data} /> : <QueryPlaceholder query={query} />}
+        {query.data ? (
+          <AccountDeleteForm ownedDevices={query.data} />
+        ) : (
+          <QueryPlaceholder query={query} errorTitle="Couldn’t load your devices" />
+        )}
       </FormContainer>
     </ScreenLayout>
   );

@@ -1,13 +1,13 @@
 import { useConfirmEmail } from "../../../app/account/accountMutations";
 import { useRequestCode } from "../../../app/account/oneTimeCodes";
 import { useAccount } from "../../../app/account/useAccount";
-import { useForm } from "../../../app/forms/useForm";
+import { getErrorMessage } from "../../../app/errors/errorMessages";
 import { Banner } from "../../components/Banner";
+import { EmptyListMessage } from "../../components/EmptyListMessage";
 import { FormContainer } from "../../components/FormContainer";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { ScreenLayout } from "../../components/ScreenLayout";
 import { showToast } from "../../components/showToast";
-import { SubmitButton } from "../../components/SubmitButton";
 import type { RootScreenProps } from "../../navigation/routes";
 import { CodeVerificationForm } from "./CodeVerificationForm";
 
@@ -15,7 +15,6 @@ export function EmailConfirmScreen({ navigation }: RootScreenProps<"EmailConfirm
   const { email } = useAccount();
   const requestCode = useRequestCode();
   const confirmEmail = useConfirmEmail();
-  const requestForm = useForm({ initialValues: {}, onSubmit: () => requestCode.mutateAsync(email) });
 
   function handleConfirmation(): void {
     navigation.goBack();
@@ -33,12 +32,18 @@ export function EmailConfirmScreen({ navigation }: RootScreenProps<"EmailConfirm
           />
         ) : (
           <>
-            <Banner
+            {requestCode.isError && <Banner tone="danger" icon="error" message={getErrorMessage(requestCode.error)} />}
+            <EmptyListMessage
               icon="mark_email_unread"
-              title={email}
-              message="We’ll send a 6-digit code to this address. Once it’s confirmed, you can accept invitations and get alarms by e-mail."
+              title="Get a code by e-mail"
+              message={`We’ll send it to ${email}. Once you’ve entered it, you can accept invitations and get alarms there.`}
+              action={{
+                label: "Send code",
+                icon: "send",
+                busy: requestCode.isPending,
+                onPress: () => requestCode.mutate(email),
+              }}
             />
-            <SubmitButton form={requestForm} label="Send code" />
           </>
         )}
       </FormContainer>

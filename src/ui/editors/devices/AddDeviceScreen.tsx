@@ -73,7 +73,7 @@ export function AddDeviceScreen({ navigation }: RootScreenProps<"AddDevice">) {
           {...form.getFieldProps("name")}
           ref={nameRef}
           label="Name"
-          hint="Optional. Alarms use it, so say where the module is."
+          hint="Optional. Alarms show this name."
           placeholder="Cold room 2"
           autoComplete="off"
           returnKeyType="done"

@@ -3,7 +3,7 @@ import { setStringAsync } from "expo-clipboard";
 
 import { formatConnection } from "../../../app/deviceSetup/wifiMessages";
 import { formatDeviceStatus } from "../../../app/format/deviceStatus";
-import { useIsOffline } from "../../../app/live/useIsOffline";
+import { useDeviceConnection } from "../../../app/live/useConnection";
 import { ROLE_LABELS } from "../../../app/members/memberQueries";
 import { useCurrentTime } from "../../../app/time/useCurrentTime";
 import type { Device } from "../../../protocol/api/types";
@@ -32,7 +32,7 @@ export function DeviceConnectionSection({ device }: { readonly device: Device })
           <ListRow
             icon="router"
             title="Wi-Fi setup"
-            subtitle="Change the network, or use a modem"
+            subtitle="Access point or mobile modem"
             value={wifiConfig.pending && <Badge label="Pending" tone="accent" />}
             chevron
             onPress={() => navigation.navigate("WifiSetup", { deviceId: device.id })}
@@ -45,8 +45,11 @@ export function DeviceConnectionSection({ device }: { readonly device: Device })
 
 function StatusRow({ device }: { readonly device: Device }) {
   const now = useCurrentTime();
-  const isOffline = useIsOffline();
-  if (isOffline) return <ListRow icon="help" title="Status" subtitle="Unknown while this phone is offline" />;
+  const { status, isFresh } = useDeviceConnection(device.id);
+  if (!isFresh) {
+    const subtitle = status === "offline" ? "Unknown while this phone is offline" : "Unknown";
+    return <ListRow icon="help" title="Status" subtitle={subtitle} />;
+  }
   if (device.online) return <ListRow icon="cloud_done" iconTone="success" title="Status" subtitle="Online" />;
   return <ListRow icon="cloud_off" iconTone="warning" title="Status" subtitle={formatDeviceStatus(device, now)} />;
 }

@@ -22,7 +22,7 @@ export function DeviceLoader({ deviceId, title, children }: DeviceLoaderProps) {
   return (
     <ScreenLayout header={<ScreenHeader title={title} onBack={navigation.goBack} />}>
       <ScrollContainer>
-        <QueryPlaceholder query={deviceQuery} />
+        <QueryPlaceholder query={deviceQuery} errorTitle="Couldn’t load this device" />
       </ScrollContainer>
     </ScreenLayout>
   );

@@ -50,7 +50,7 @@ export function MemberInviteScreen({ navigation, route }: RootScreenProps<"Membe
         <ListGroup>
           <ListRow icon="check_circle" iconTone="success" title="Watches and switches equipment" />
           <ListRow icon="check_circle" iconTone="success" title="Gets and acknowledges alarms" />
-          <ListRow icon="block" title="Can’t edit rules, members or Wi-Fi" />
+          <ListRow icon="block" title="Can’t edit Wi-Fi, rules or members" />
         </ListGroup>
       </FormContainer>
       <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />

@@ -39,7 +39,7 @@ export function MemberListScreen({ navigation, deviceId }: DeviceTabProps<"Membe
   if (!members) {
     return (
       <ScrollContainer>
-        <QueryPlaceholder query={membersQuery} />
+        <QueryPlaceholder query={membersQuery} errorTitle="Couldn’t load the members" />
       </ScrollContainer>
     );
   }

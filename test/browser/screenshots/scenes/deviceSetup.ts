@@ -5,6 +5,7 @@ import { clickButtons, fillFields, waitForText } from "../../support/formActions
 import type { Scene } from "../Scene";
 
 const LONG_NAME = "North warehouse blast freezer, loading 2";
+const WIFI_OUTCOME_TIMEOUT_MS = 90_000;
 
 async function submitLabel({ page, launchApp }: AppPage, label: { serial: string; pairingCode: string }) {
   await launchApp({ account: await createAccount() });
@@ -14,14 +15,14 @@ async function submitLabel({ page, launchApp }: AppPage, label: { serial: string
   return page;
 }
 
-function createWifiScene(name: string, moduleOptions: ModuleOptions, expectedText: string): Scene {
+function createWifiScene(name: string, moduleOptions: ModuleOptions, expectedText: string | RegExp): Scene {
   return {
     name,
     async arrange(appPage) {
       const page = await submitLabel(appPage, await addModule(moduleOptions));
       await fillFields(page, { "Network name (SSID)": "Warehouse-2G", Password: "wifi-password" });
       await clickButtons(page, "Send to module");
-      await waitForText(page, expectedText);
+      await page.getByText(expectedText).waitFor({ timeout: WIFI_OUTCOME_TIMEOUT_MS });
     },
   };
 }
@@ -64,7 +65,8 @@ export const scenes: Scene[] = [
       await appPage.page.getByRole("radio", { name: "Mobile modem" }).click();
     },
   },
-  createWifiScene("setup-wifi-pending", { dropAcks: true }, "55 s"),
+  createWifiScene("setup-wifi-pending", { dropAcks: true }, /^4\d s$/),
+  createWifiScene("setup-wifi-timeout", { dropAcks: true }, "Setup timed out"),
   createWifiScene("setup-wifi-done", {}, "The module is set up"),
   createWifiScene("setup-wifi-failed", { failCommands: true }, "Setup failed"),
   { name: "setup-settings-owner", arrange: (appPage) => openOwnDeviceSettings(appPage) },
