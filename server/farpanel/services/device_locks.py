@@ -9,21 +9,23 @@ from sqlalchemy.orm import Session
 
 from farpanel.models import Device
 from farpanel.services.context import ServiceContext
+from farpanel.services.id_arrays import ANY_DEVICE_ID
 from farpanel.services.live_events import LiveTopic, publish_live_event
 
 logger = logging.getLogger(__name__)
 
+_LOCK_STATEMENT = (
+    select(Device)
+    .where(Device.id == ANY_DEVICE_ID)
+    .order_by(Device.id)
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+
 
 def lock_devices(session: Session, device_ids: Iterable[UUID]) -> list[Device]:
     """Lock and reload the devices that still exist."""
-    statement = (
-        select(Device)
-        .where(Device.id.in_(device_ids))
-        .order_by(Device.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    return list(session.scalars(statement))
+    return list(session.scalars(_LOCK_STATEMENT, {"device_ids": list(device_ids)}))
 
 
 def lock_device(session: Session, device_id: UUID) -> Device | None:

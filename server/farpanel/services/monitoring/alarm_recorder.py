@@ -12,15 +12,21 @@ from farpanel.domain.history import HistoryDetails, HistoryEntryType
 from farpanel.models import Alarm
 from farpanel.services.context import ServiceContext
 from farpanel.services.history.recording import record_history_entry
+from farpanel.services.id_arrays import ANY_DEVICE_ID
 from farpanel.services.live_events import LiveTopic, publish_live_event
+
+_ACTIVE_ALARMS = (
+    select(Alarm)
+    .where(Alarm.device_id == ANY_DEVICE_ID, Alarm.cleared_at.is_(None))
+    .execution_options(populate_existing=True)
+)
 
 
 class AlarmRecorder:
     """Holds the active alarms of locked devices by source: a rule, an unreadable channel or an offline device."""
 
     def __init__(self, context: ServiceContext, device_ids: Collection[UUID]) -> None:
-        statement = select(Alarm).where(Alarm.device_id.in_(device_ids), Alarm.cleared_at.is_(None))
-        alarms = context.session.scalars(statement.execution_options(populate_existing=True))
+        alarms = context.session.scalars(_ACTIVE_ALARMS, {"device_ids": list(device_ids)})
         self._context = context
         self._active_alarms = {_get_source_id(alarm): alarm for alarm in alarms}
         self.raised_alarms: list[Alarm] = []
