@@ -15,6 +15,7 @@ from farpanel.services.errors import FieldErrorCode, InvalidFieldError
 PAGE_SIZE = 50
 
 Item = TypeVar("Item")
+_IdColumn = InstrumentedAttribute[int] | InstrumentedAttribute[UUID]
 _RowId = UUID | Annotated[int, Field(ge=0, lt=2**63)]
 _CURSOR_ADAPTER = TypeAdapter(tuple[AwareDatetime, _RowId])
 
@@ -29,16 +30,23 @@ def load_page(
     session: Session,
     statement: Select[Item],
     time_column: InstrumentedAttribute[datetime],
-    id_column: InstrumentedAttribute[int] | InstrumentedAttribute[UUID],
+    id_column: _IdColumn,
     cursor: str | None,
 ) -> Page[Item]:
-    if cursor is not None:
-        statement = statement.where(tuple_(time_column, id_column) < _decode_cursor(cursor, id_column.type.python_type))
-    rows = list(session.scalars(statement.order_by(time_column.desc(), id_column.desc()).limit(PAGE_SIZE + 1)))
+    rows = list(session.scalars(limit_to_page(statement, time_column, id_column, cursor)))
     if len(rows) <= PAGE_SIZE:
         return Page(rows, None)
     last_row = rows[PAGE_SIZE - 1]
     return Page(rows[:PAGE_SIZE], _encode_cursor(getattr(last_row, time_column.key), getattr(last_row, id_column.key)))
+
+
+def limit_to_page(
+    statement: Select[Item], time_column: InstrumentedAttribute[datetime], id_column: _IdColumn, cursor: str | None
+) -> Select[Item]:
+    """Select one row more than a page, which shows whether another page follows."""
+    if cursor is not None:
+        statement = statement.where(tuple_(time_column, id_column) < _decode_cursor(cursor, id_column.type.python_type))
+    return statement.order_by(time_column.desc(), id_column.desc()).limit(PAGE_SIZE + 1)
 
 
 def _encode_cursor(row_time: datetime, row_id: _RowId) -> str:

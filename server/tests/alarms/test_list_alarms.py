@@ -56,6 +56,19 @@ def test_alarms_come_newest_first_in_pages_of_50(owner, webhook, device, alarm):
     assert list_alarm_ids(owner, cursor=first_page["nextCursor"]) == [alarm["id"]]
 
 
+def test_pages_merge_the_alarms_of_several_devices(owner, webhook, factory, device, alarm):
+    other_device = factory.create_device(owner, "Greenhouse")
+    other_alarm = raise_alarm(owner, webhook, other_device)
+    for temperature in [4, 9] * 25:
+        report_temperature(webhook, device, temperature)
+        report_temperature(webhook, other_device, temperature)
+
+    first_page = owner.get("/alarms").json
+
+    assert [item["deviceName"] for item in first_page["items"]] == ["Greenhouse", "Cold room"] * 25
+    assert list_alarm_ids(owner, cursor=first_page["nextCursor"]) == [other_alarm["id"], alarm["id"]]
+
+
 def test_alarms_of_the_test_device_are_listed_only_by_its_id(guest, owner, shared_alarm):
     assert list_alarm_ids(owner) == []
     assert list_alarm_ids(guest, deviceId=shared_alarm.device_id) == [str(shared_alarm.id)]
