@@ -13,7 +13,8 @@ from farpanel.api.schemas.live import DeviceStateEvent, InvalidateEvent, LiveRes
 from farpanel.api.serializers.channels import serialize_channel_state
 from farpanel.api.serializers.devices import serialize_device_status
 from farpanel.models import Command
-from farpanel.services.devices.snapshots import DeviceSnapshot, load_device_snapshots
+from farpanel.services.channel_values import ChannelRow
+from farpanel.services.devices.snapshots import DeviceSnapshot, load_device_states
 from farpanel.services.live_events import LiveTopic
 
 _DEVICE_RESOURCES = {
@@ -46,9 +47,9 @@ def load_events(
     commands = [command for command in changed_commands if has_subscribers(command.device_id)]
     device_ids = {command.device_id for command in commands}
     device_ids.update(filter(has_subscribers, changed_ids.get(LiveTopic.DEVICE_STATE, ())))
-    snapshots = load_device_snapshots(session, device_ids) if device_ids else []
+    states = load_device_states(session, device_ids) if device_ids else []
     return [
-        *map(_create_state_event, snapshots),
+        *(_create_state_event(snapshot, channels) for snapshot, channels in states),
         *(OutgoingEvent(command.device_id, "command", CommandResponse.model_validate(command)) for command in commands),
         *(
             _create_invalidate_event(topic, subject_id)
@@ -64,12 +65,12 @@ def _load_commands(session: Session, command_ids: Set[UUID]) -> Sequence[Command
     return session.scalars(select(Command).where(Command.id.in_(command_ids)).order_by(Command.created_at)).all()
 
 
-def _create_state_event(snapshot: DeviceSnapshot) -> OutgoingEvent:
+def _create_state_event(snapshot: DeviceSnapshot, channels: Sequence[ChannelRow]) -> OutgoingEvent:
     device = snapshot.device
     payload = DeviceStateEvent(
         device_id=device.id,
         status=serialize_device_status(snapshot),
-        channel_states=[serialize_channel_state(snapshot, channel) for channel in device.channels],
+        channel_states=[serialize_channel_state(snapshot, channel) for channel in channels],
     )
     return OutgoingEvent(device.id, "deviceState", payload)
 

@@ -2,11 +2,11 @@ from farpanel.api.schemas.channels import ChannelResponse, ChannelSettingsRespon
 from farpanel.domain.channels import BINARY_KINDS
 from farpanel.domain.scaling import SCALED_KINDS
 from farpanel.models import Channel
-from farpanel.services.channel_values import get_channel_value, get_linked_current, get_raw_value
+from farpanel.services.channel_values import ChannelRow, get_channel_value, get_linked_current, get_raw_value
 from farpanel.services.devices.snapshots import DeviceSnapshot
 
 
-def serialize_channel_state(snapshot: DeviceSnapshot, channel: Channel) -> ChannelStateResponse:
+def serialize_channel_state(snapshot: DeviceSnapshot, channel: Channel | ChannelRow) -> ChannelStateResponse:
     device = snapshot.device
     value = get_channel_value(device, channel)
     return ChannelStateResponse(

@@ -2,25 +2,29 @@
 
 from collections import defaultdict
 from collections.abc import Collection
-from dataclasses import dataclass
+from dataclasses import dataclass, fields
+from itertools import starmap
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session, joinedload
 
 from farpanel.domain.enums import ChannelKind, CommandStatus, CommandType, Role
 from farpanel.models import Alarm, Channel, Command, Device, Membership, User
+from farpanel.services.channel_values import ChannelRow
 from farpanel.services.errors import NotFoundError
+from farpanel.services.id_arrays import ANY_DEVICE_ID
 from farpanel.services.permissions import Permission, get_permitted_device, get_role, select_visible_device_ids
 from farpanel.services.user_names import format_guest_label, load_user_names
 
-# These run for each report that has a live subscriber, so they are built once.
-_DEVICE_IDS = bindparam("device_ids", type_=ARRAY(Uuid()))
-_DEVICES_WITH_CHANNELS = select(Device).where(Device.id == any_(_DEVICE_IDS)).options(joinedload(Device.channels))
+_DEVICES = select(Device).where(Device.id == ANY_DEVICE_ID)
+_CHANNEL_ROWS = select(*(getattr(Channel, field.name) for field in fields(ChannelRow))).where(
+    Channel.device_id == ANY_DEVICE_ID, Channel.deleted_at.is_(None)
+)
 _ACTIVE_ALARM_SOURCES = (
     select(Alarm.device_id, Alarm.channel_id, Channel.kind)
     .outerjoin(Channel, Channel.id == Alarm.channel_id)
-    .where(Alarm.device_id == any_(_DEVICE_IDS), Alarm.cleared_at.is_(None))
+    .where(Alarm.device_id == ANY_DEVICE_ID, Alarm.cleared_at.is_(None))
 )
 
 
@@ -73,8 +77,17 @@ def get_device_details(session: Session, user: User, device_id: UUID) -> DeviceD
 
 
 def load_device_snapshots(session: Session, device_ids: Collection[UUID]) -> list[DeviceSnapshot]:
-    """Return snapshots whose devices have their channels loaded. The caller checks permissions."""
-    return _load_snapshots(session, _DEVICES_WITH_CHANNELS, device_ids=list(device_ids))
+    """The caller checks permissions."""
+    return _load_snapshots(session, _DEVICES, device_ids=list(device_ids))
+
+
+def load_device_states(session: Session, device_ids: Collection[UUID]) -> list[tuple[DeviceSnapshot, list[ChannelRow]]]:
+    """The caller checks permissions."""
+    snapshots = load_device_snapshots(session, device_ids)
+    channels = defaultdict(list)
+    for channel in starmap(ChannelRow, session.execute(_CHANNEL_ROWS, {"device_ids": list(device_ids)}).all()):
+        channels[channel.device_id].append(channel)
+    return [(snapshot, channels[snapshot.device.id]) for snapshot in snapshots]
 
 
 def _load_snapshots(session: Session, statement: Select[Device], **parameters: object) -> list[DeviceSnapshot]:
