@@ -9,6 +9,8 @@ it("lets a fresh install flip relay 1 of the test device within 10 s, as a guest
 
   fireEvent.press(screen.getByRole("switch", { name }));
 
-  expect(await screen.findByRole("switch", { name, checked: !state.on }, { timeout: 10_000 })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole("switch", { name, checked: !state.on, busy: false }, { timeout: 10_000 }),
+  ).toBeOnTheScreen();
   expect(screen.getByText(/^Last operated by Guest/)).toBeOnTheScreen();
 });

@@ -57,7 +57,7 @@ export class CommandTracker {
   };
 
   /** Recovers a missed event. If this fetch fails, the one at the deadline decides. */
-  refreshStatus(): void {
+  private refreshStatus(): void {
     this.fetchCommand().then(this.handleCommand, () => undefined);
   }
 

@@ -2,7 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 
 import { unwrapResponse } from "../../protocol/api/apiClient";
-import type { Command, Schemas } from "../../protocol/api/types";
+import type { Schemas } from "../../protocol/api/types";
 import type { CommandOutcome } from "./CommandOutcome";
 import { type CommandServices, CommandTracker } from "./CommandTracker";
 
@@ -23,12 +23,4 @@ export async function sendCommand(
   });
   if (outcome.status === "done") void notificationAsync(NotificationFeedbackType.Success);
   return outcome;
-}
-
-/** Like `sendCommand`, for a command that is already pending on the server. */
-export function followCommand(
-  services: CommandServices,
-  command: Pick<Command, "id" | "type">,
-): Promise<CommandOutcome> {
-  return new Promise((resolve) => new CommandTracker(services, command, resolve).refreshStatus());
 }

@@ -1,6 +1,6 @@
 import { notificationAsync } from "expo-haptics";
 
-import { followCommand, sendCommand } from "../../../src/app/commands/sendCommand";
+import { sendCommand } from "../../../src/app/commands/sendCommand";
 import type { Connection } from "../../../src/app/live/LiveConnection";
 import { Store } from "../../../src/app/services/Store";
 import { createApiClient } from "../../../src/protocol/api/apiClient";
@@ -130,9 +130,4 @@ it.each([
   ["stays pending", replyPending, 25_000],
 ])("ends unconfirmed when the status request %s", async (_description, onGet, durationMs) => {
   expect(await startCommand({ onGet }).getStatusAfter(durationMs)).toBe("unconfirmed");
-});
-
-it("follows a command that has already ended without waiting for a deadline", async () => {
-  const services = createServices({ onGet: () => buildCommand({ status: "done" }) });
-  expect(await followCommand(services, { id: "command-1", type: "config" })).toMatchObject({ status: "done" });
 });

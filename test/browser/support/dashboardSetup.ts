@@ -3,6 +3,7 @@ import { createAccount, createDevice, getChannel, type TestUser } from "../../su
 import { createIrEntry, starChannel, updateChannel } from "../../support/channelSetup";
 import type { ModuleOptions } from "../../support/simulator";
 import type { AppPage } from "./createAppPage";
+import { clickButtons } from "./formActions";
 
 /** Creates an account whose device has named outputs, a remote and favorites. */
 export async function createColdRoom(options: ModuleOptions = {}) {
@@ -54,6 +55,12 @@ export async function openDashboard(
   await appPage.launchApp({ account });
   await appPage.page.getByRole("button", { name: device.name }).first().click();
   await appPage.page.getByText(/operated/).waitFor();
+}
+
+export async function openChannelEditor(appPage: AppPage, site: Parameters<typeof openDashboard>[1], name: string) {
+  await openDashboard(appPage, site);
+  await clickButtons(appPage.page, `Edit ${name}`);
+  await appPage.page.getByRole("textbox", { name: "Name" }).waitFor();
 }
 
 /** Returns a `beforeCapture` that makes the page tall enough to show a long screen without scrolling. */

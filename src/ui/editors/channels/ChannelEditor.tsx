@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard } from "react-native";
 
 import { useDeleteIrEntry } from "../../../app/channels/channelMutations";
 import { type ChannelForm, useChannelForm } from "../../../app/channels/useChannelForm";
@@ -12,8 +12,8 @@ import { FormContainer } from "../../components/FormContainer";
 import { ScreenLayout } from "../../components/ScreenLayout";
 import { showToast } from "../../components/showToast";
 import type { RootNavigation } from "../../navigation/routes";
-import { SPACING } from "../../theme/metrics";
 import { ChangesOfflineBanner } from "../ChangesOfflineBanner";
+import { SaveErrorBanner } from "../SaveErrorBanner";
 import { UnsavedChangesGuard } from "../UnsavedChangesGuard";
 import { ChannelEditorHeader } from "./ChannelEditorHeader";
 import { ChannelRuleSection, RuleChangeDialog } from "./channelRules";
@@ -68,7 +68,7 @@ export function ChannelEditor({ device, channel }: ChannelEditorProps) {
   const isDeleting = deleteIrEntry.isPending || deleteIrEntry.isSuccess;
   return (
     <ScreenLayout header={<ChannelEditorHeader device={device} channel={channel} saveAction={saveAction} />}>
-      <SaveErrorBanner form={form} />
+      <SaveErrorBanner message={getSaveErrorMessage(form)} />
       <FormContainer>
         {!canSave && <ChangesOfflineBanner />}
         {device.isShared && <Banner icon="smartphone" message={TEST_DEVICE_NOTE} />}
@@ -110,17 +110,8 @@ export function ChannelEditor({ device, channel }: ChannelEditorProps) {
   );
 }
 
-/** Stays outside the scroll view, because Save can be pressed while an invalid field is scrolled out of sight. */
-function SaveErrorBanner({ form }: { readonly form: ChannelForm }) {
-  const message = Object.values(form.fieldErrors).some(Boolean) ? "Check the marked fields." : form.formError;
-  if (!message || form.isConfirmingRuleChange) return null;
-  return (
-    <View style={styles.formError}>
-      <Banner tone="danger" icon="error" title="Not saved" message={message} />
-    </View>
-  );
+function getSaveErrorMessage({ fieldErrors, formError, isConfirmingRuleChange }: ChannelForm): string | undefined {
+  if (isConfirmingRuleChange) return undefined;
+  // An invalid field can be outside the visible part of the form.
+  return Object.values(fieldErrors).some(Boolean) ? "Check the marked fields." : formError;
 }
-
-const styles = StyleSheet.create({
-  formError: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.gap, paddingBottom: SPACING.tiny },
-});

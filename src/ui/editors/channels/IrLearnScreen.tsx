@@ -49,14 +49,15 @@ function IrLearnEditor({ navigation, route, channel }: RootScreenProps<"IrLearn"
     discardCapture();
   }
 
-  const doneButton = canSwitchBothWays(channel) && <HeaderTextButton label="Done" onPress={navigation.goBack} />;
+  const isComplete = canSwitchBothWays(channel);
+  const doneButton = isComplete && status === "idle" && <HeaderTextButton label="Done" onPress={navigation.goBack} />;
   return (
     <ScreenLayout
       header={<ScreenHeader title={TITLE} subtitle={channel.name} onBack={navigation.goBack} actions={doneButton} />}
     >
       <ScrollContainer>
         <UnavailabilityBanner availability={availability} />
-        <IrCaptureStatus capture={capture} slot={slot} isComplete={canSwitchBothWays(channel)} />
+        <IrCaptureStatus capture={capture} slot={slot} isComplete={isComplete} />
         {(status === "idle" || status === "failed") && (
           <RaisedButton label={status === "idle" ? "Learn" : "Try again"} disabled={!canLearn} onPress={startCapture} />
         )}

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
-import { formatRuleTitle } from "../../../app/channels/useChannelRules";
+import { formatRuleTiming, formatRuleTitle, formatShelvingEnd } from "../../../app/alarmRules/alarmRuleTexts";
 import type { ChannelForm } from "../../../app/channels/useChannelForm";
 import { formatCount } from "../../../app/format/numbers";
+import { useCurrentTime } from "../../../app/time/useCurrentTime";
 import type { AlarmRule, Channel } from "../../../protocol/api/types";
 import { ConfirmationDialog } from "../../components/ConfirmationDialog";
 import { Icon } from "../../components/Icon";
@@ -21,6 +22,7 @@ export interface ChannelRuleProps {
 
 export function ChannelRuleSection({ channel, rules, disabled }: ChannelRuleProps & { readonly disabled: boolean }) {
   const navigation = useNavigation<RootNavigation>();
+  const now = useCurrentTime();
   const { deviceId } = channel;
   return (
     <>
@@ -30,9 +32,9 @@ export function ChannelRuleSection({ channel, rules, disabled }: ChannelRuleProp
           <ListRow
             key={rule.id}
             chevron
-            icon={rule.enabled ? "notifications" : "notifications_off"}
+            icon={rule.enabled && !rule.shelvedUntil ? "notifications" : "notifications_off"}
             title={formatRuleTitle(rule, channel)}
-            subtitle={rule.enabled ? undefined : "Turned off"}
+            subtitle={formatRuleStatus(rule, now)}
             disabled={disabled}
             onPress={() => navigation.navigate("AlarmRuleEdit", { deviceId, ruleId: rule.id })}
           />
@@ -48,6 +50,11 @@ export function ChannelRuleSection({ channel, rules, disabled }: ChannelRuleProp
       </ListGroup>
     </>
   );
+}
+
+function formatRuleStatus(rule: AlarmRule, now: number): string {
+  if (!rule.enabled) return "Turned off";
+  return rule.shelvedUntil ? formatShelvingEnd(rule.shelvedUntil, now) : formatRuleTiming(rule);
 }
 
 export function RuleChangeDialog({ form, channel, rules }: ChannelRuleProps & { readonly form: ChannelForm }) {

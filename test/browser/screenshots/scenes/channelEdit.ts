@@ -1,7 +1,7 @@
 import { addOperator, createAlarmRule, getChannel } from "../../../support/backend";
 import { updateChannel } from "../../../support/channelSetup";
-import { clickButton, openChannelEditor } from "../../support/channelEditorSetup";
-import { createColdRoom, openDashboard, setPageHeight } from "../../support/dashboardSetup";
+import { createColdRoom, openChannelEditor, openDashboard, setPageHeight } from "../../support/dashboardSetup";
+import { clickButtons } from "../../support/formActions";
 import { signInSeededOwner } from "../../support/signInSeededOwner";
 import type { Scene } from "../Scene";
 
@@ -36,7 +36,7 @@ export const scenes: Scene[] = [
     async arrange(appPage) {
       await openChannelEditor(appPage, await createColdRoomWithPressureRule(), ADC_NAME);
       await appPage.page.getByRole("textbox", { name: "Value at full signal" }).fill("16");
-      await clickButton(appPage, "Save");
+      await clickButtons(appPage.page, "Save");
       await appPage.page.getByRole("alertdialog").waitFor();
     },
   },
@@ -57,16 +57,16 @@ export const scenes: Scene[] = [
     name: "channel-edit-delete-remote",
     async arrange(appPage) {
       await openChannelEditor(appPage, await createColdRoom(), "Dock cooler");
-      await clickButton(appPage, "Delete remote");
+      await clickButtons(appPage.page, "Delete remote");
     },
   },
   {
     name: "channel-edit-new-remote-invalid",
     async arrange(appPage) {
       await openDashboard(appPage, await createColdRoom());
-      await clickButton(appPage, "Add remote");
+      await clickButtons(appPage.page, "Add remote");
       await appPage.page.getByRole("textbox", { name: "Text when on" }).fill("Recirculating air");
-      await clickButton(appPage, "Save");
+      await clickButtons(appPage.page, "Save");
     },
   },
   {
@@ -74,7 +74,7 @@ export const scenes: Scene[] = [
     async arrange(appPage) {
       await openChannelEditor(appPage, await createColdRoom(), "Evaporator fan");
       await appPage.page.route("**/api/v1/channels/*", (route) => route.abort());
-      await clickButton(appPage, "Save");
+      await clickButtons(appPage.page, "Save");
       await appPage.page.getByText("Not saved").waitFor();
     },
   },
@@ -90,7 +90,7 @@ export const scenes: Scene[] = [
     name: "channel-edit-test-device",
     async arrange(appPage) {
       await appPage.launchApp();
-      await clickButton(appPage, "Try test device");
+      await clickButtons(appPage.page, "Try test device");
       await appPage.page.getByRole("button", { name: "Edit" }).first().click();
       await appPage.page.getByText("They stay on this phone").waitFor();
     },

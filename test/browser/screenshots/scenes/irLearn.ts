@@ -1,8 +1,8 @@
 import { sendIrSignalWhenListening } from "../../../support/channelSetup";
 import { updateModule } from "../../../support/simulator";
-import { clickButton, openChannelEditor } from "../../support/channelEditorSetup";
 import type { AppPage } from "../../support/createAppPage";
-import { createColdRoom } from "../../support/dashboardSetup";
+import { createColdRoom, openChannelEditor } from "../../support/dashboardSetup";
+import { clickButtons } from "../../support/formActions";
 import type { Scene } from "../Scene";
 
 const LEARN_TIMEOUT_MS = 40_000;
@@ -11,7 +11,7 @@ const LEARN_TIMEOUT_MS = 40_000;
 async function openIrLearn(appPage: AppPage) {
   const coldRoom = await createColdRoom();
   await openChannelEditor(appPage, coldRoom, "Dock cooler");
-  await clickButton(appPage, "Replace On code");
+  await clickButtons(appPage.page, "Replace On code");
   await appPage.page.getByText("Learn the On button").waitFor();
   return coldRoom.device.serial;
 }
@@ -27,7 +27,7 @@ export const scenes: Scene[] = [
     name: "ir-learn-listening",
     async arrange(appPage) {
       await openIrLearn(appPage);
-      await clickButton(appPage, "Learn");
+      await clickButtons(appPage.page, "Learn");
       await appPage.page.getByText("s left").waitFor();
     },
   },
@@ -35,7 +35,7 @@ export const scenes: Scene[] = [
     name: "ir-learn-captured",
     async arrange(appPage) {
       const serial = await openIrLearn(appPage);
-      await clickButton(appPage, "Learn");
+      await clickButtons(appPage.page, "Learn");
       await sendIrSignalWhenListening(serial, "on");
       await appPage.page.getByText("Code captured").waitFor();
     },
@@ -44,7 +44,7 @@ export const scenes: Scene[] = [
     name: "ir-learn-nothing-captured",
     async arrange(appPage) {
       await openIrLearn(appPage);
-      await clickButton(appPage, "Learn");
+      await clickButtons(appPage.page, "Learn");
       await appPage.page.getByText("Nothing captured").waitFor({ timeout: LEARN_TIMEOUT_MS });
     },
   },

@@ -100,7 +100,7 @@ it.each([
   ["0,52", "Cooling"],
   ["0.53", "Idle"],
 ])("previews 0.52 A with a threshold of %s as %s", async (threshold, expectedState) => {
-  await openChannelEditor(buildCooler([], { linkedCtIndex: 0, offText: "Idle" }));
+  await openChannelEditor(buildCooler([], { linkedCtIndex: 0, offText: "Idle", state: { value: null, on: null } }));
   typeIntoField("Counts as on from", threshold);
   expect(screen.getByText("0.52 A")).toBeOnTheScreen();
   expect(screen.getByText(expectedState)).toBeOnTheScreen();

@@ -3,21 +3,18 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { formatChannelNumber, formatChannelState } from "../../../../app/format/channelValues";
-import type { ChannelKind } from "../../../../protocol/api/types";
 import { Icon } from "../../../components/Icon";
 import { type ChartBar, MiniBarChart } from "../../../components/MiniBarChart";
 import { ThemedText } from "../../../components/ThemedText";
 import { ValueWithUnit } from "../../../components/ValueWithUnit";
+import { CHANNEL_ICONS } from "../../../editors/alarmRules/channelIcons";
 import type { RootNavigation } from "../../../navigation/routes";
-import type { IconName } from "../../../theme/icons";
 import { SPACING } from "../../../theme/metrics";
 import { TEXT_STYLES } from "../../../theme/typography";
 import { useTheme } from "../../../theme/useTheme";
 import type { ChannelTileProps } from "./ChannelTileProps";
 import { EDIT_ICON_INSET, InputCard } from "./InputCard";
 import { getValueTone } from "./textAppearance";
-
-const SENSOR_ICONS: Partial<Record<ChannelKind, IconName>> = { temp: "thermostat", hum: "water_drop", ct: "bolt" };
 
 /** How much fits beside the pencil at full size, in digit widths. A character of the unit is half as wide. */
 const MAX_FULL_SIZE_WIDTH = 6;
@@ -43,7 +40,7 @@ export const MeasurementTile = memo(function MeasurementTile({ bars = [], ...til
         {channel.state.inAlarm ? (
           <Icon name="warning" size={18} tone="danger" />
         ) : (
-          <Icon name={SENSOR_ICONS[channel.kind] ?? "speed"} size={18} tone="secondary" />
+          <Icon name={CHANNEL_ICONS[channel.kind]} size={18} tone="secondary" />
         )}
         <ThemedText variant="caption" tone="secondary" style={styles.name}>
           {channel.name}
