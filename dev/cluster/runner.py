@@ -18,6 +18,8 @@ from farpanel.migration import migrate_database
 from farpanel.runtime.jobs import JobQueue
 from farpanel.settings import Settings
 
+S3_BUCKET = "farpanel"
+
 
 @dataclass(frozen=True)
 class ClusterOptions:
@@ -27,26 +29,32 @@ class ClusterOptions:
     scheduler_count: int = 2
     worker_count: int = 2
     settings: Mapping[str, object] = field(default_factory=dict)
+    # Receives the simulator's events in place of the API.
+    webhook_proxy_url: str | None = None
 
 
 class Cluster:
-    """The simulator and the S3 server run in threads of this process. Each process reads `environment` at its start."""
+    """The simulator and the S3 server run in threads of this process."""
 
     def __init__(self, options: ClusterOptions, exit_stack: ExitStack) -> None:
         self._exit_stack = exit_stack
         self.log_directory = Path(exit_stack.enter_context(TemporaryDirectory(prefix="farpanel-cluster-")))
         api_port, broker_port = find_free_ports(2)
-        dev_settings = DevSettings(api_port=api_port)
+        database_url = exit_stack.enter_context(create_temporary_database())
+        migrate_database(database_url)
+        dev_settings = DevSettings(api_port=api_port, database_url=database_url)
         self.server_url = f"http://{LOOPBACK_HOST}:{api_port}"
         self.api_url = dev_settings.api_url
+        self.webhook_url = f"{self.api_url}/relay-server/events"
+        self.object_store_url = exit_stack.enter_context(run_object_store(S3_BUCKET))
         self.simulator = exit_stack.enter_context(
             run_simulator(
                 api_key=dev_settings.relay_server_api_key,
-                webhook_url=f"{self.api_url}/relay-server/events",
+                webhook_url=options.webhook_proxy_url or self.webhook_url,
                 webhook_secret=dev_settings.relay_server_webhook_secret,
             )
         )
-        self.settings = Settings.model_validate({**self._start_stores(dev_settings, broker_port), **options.settings})
+        self.settings = Settings.model_validate({**self._get_defaults(dev_settings, broker_port), **options.settings})
         self.environment = entry_points.create_environment(self.settings)
         self.broker = self._create_process("broker", entry_points.create_broker_command(broker_port))
         self.api = self._create_process("api", entry_points.create_api_command(api_port, options.api_worker_count))
@@ -81,17 +89,15 @@ class Cluster:
         log_paths = sorted(self.log_directory.glob(f"{name_pattern}.log"))
         return "\n".join(f"==> {path.stem}\n{path.read_text()}" for path in log_paths)
 
-    def _start_stores(self, dev_settings: DevSettings, broker_port: int) -> dict[str, str]:
-        """Create the database and the S3 server, and return the values of `Settings`."""
-        database_url = self._exit_stack.enter_context(create_temporary_database())
-        migrate_database(database_url)
+    def _get_defaults(self, dev_settings: DevSettings, broker_port: int) -> dict[str, str]:
         defaults = create_default_variables(dev_settings, self.simulator.url, self.simulator.smtp_port)
         return {name.lower(): value for name, value in defaults.items()} | {
-            "database_url": database_url,
+            "database_url": dev_settings.database_url,
             "broker_url": f"redis://{LOOPBACK_HOST}:{broker_port}",
             "relay_server_api_key": dev_settings.relay_server_api_key,
             "relay_server_webhook_secret": dev_settings.relay_server_webhook_secret,
-            "s3_endpoint_url": self._exit_stack.enter_context(run_object_store(defaults["S3_BUCKET"])),
+            "s3_endpoint_url": self.object_store_url,
+            "s3_bucket": S3_BUCKET,
             "log_level": "INFO",
         }
 

@@ -105,7 +105,8 @@ def _run_server(dev_settings: DevSettings, simulator: Simulator) -> None:
         context_factory = ServiceContextFactory(settings, create_dev_gateways(settings), get_utc_now)
         with context_factory.open_context() as context:
             seed_database_if_empty(context)
-            supervisor.wait_until_api_responds()
+        supervisor.wait_until_api_responds()
+        with context_factory.open_context() as context:
             load_modules(context, simulator.registry)
         context_factory.engine.dispose()
         # The modules report first, so that a restart raises no offline alarms.

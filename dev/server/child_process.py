@@ -21,7 +21,7 @@ class ChildProcess:
     def __init__(
         self, name: str, command: Sequence[str], environment: Mapping[str, str], output: IO[bytes] | None = None
     ) -> None:
-        """`environment` is read at each start. Without `output`, the process writes to this process's streams."""
+        """Without `output`, the process writes to this process's streams."""
         self.name = name
         self._command = command
         self._environment = environment
@@ -31,6 +31,10 @@ class ChildProcess:
     @property
     def pid(self) -> int:
         return self._process.pid
+
+    @property
+    def is_running(self) -> bool:
+        return self._process.poll() is None
 
     def start(self) -> None:
         watchdog = subprocess.Popen(WATCHDOG_COMMAND, stdin=subprocess.PIPE, process_group=0)
@@ -66,5 +70,5 @@ class ChildProcess:
             os.killpg(self._process_group_id, signal_number)
 
     def check_is_running(self) -> None:
-        if self._process.poll() is not None:
+        if not self.is_running:
             raise DevServerError(f"The {self.name} process exited with status {self._process.returncode}")

@@ -20,7 +20,7 @@ def create_database_if_missing(database_url: str) -> None:
     url = _parse_url(database_url)
     if not url.database:
         raise DevServerError(f"DATABASE_URL names no database: {url}")
-    with _connect_to_server(url) as connection:
+    with connect_to_server(url) as connection:
         if not connection.execute("SELECT FROM pg_database WHERE datname = %s", [url.database]).rowcount:
             statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
             connection.execute(statement.format(sql.Identifier(url.database)))
@@ -36,7 +36,7 @@ def create_temporary_database() -> Iterator[str]:
     try:
         yield database_url
     finally:
-        with _connect_to_server(url) as connection:
+        with connect_to_server(url) as connection:
             connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(database_name)))
 
 
@@ -48,7 +48,7 @@ def _parse_url(database_url: str) -> URL:
 
 
 @contextmanager
-def _connect_to_server(url: URL) -> Iterator[psycopg.Connection]:
+def connect_to_server(url: URL) -> Iterator[psycopg.Connection]:
     conninfo = url.set(drivername="postgresql", database=MAINTENANCE_DATABASE).render_as_string(hide_password=False)
     try:
         with psycopg.connect(conninfo, autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS) as connection:

@@ -8,6 +8,7 @@ from pathlib import Path
 
 import httpx
 
+from dev.server.database import create_temporary_database
 from dev.server.ports import find_free_ports
 from dev.server.summary import READY_LINE
 from dev.simulator.servers import LOOPBACK_HOST
@@ -16,10 +17,10 @@ REPOSITORY_ROOT = Path(__file__).parents[3]
 
 
 @contextmanager
-def run_dev_server(api_port, simulator_port, **variables):
+def run_dev_server(api_port, simulator_port, options=("--temporary-database",), **variables):
     ports = {"API_PORT": str(api_port), "SIMULATOR_PORT": str(simulator_port)}
     with subprocess.Popen(
-        [sys.executable, "-m", "dev.server", "--temporary-database"],
+        [sys.executable, "-m", "dev.server", *options],
         cwd=REPOSITORY_ROOT,
         env={**os.environ, "PYTHONPATH": "server", **ports, **variables},
         stdout=subprocess.PIPE,
@@ -43,6 +44,22 @@ def test_sigterm_stops_every_process():
         # The output ends only after every child process has closed its copy of the pipe.
         process.communicate(timeout=60)
         assert process.returncode == 0
+
+
+def test_sigkill_stops_every_process():
+    # A killed server cannot drop a temporary database, so the test provides one.
+    with (
+        create_temporary_database() as database_url,
+        run_dev_server(
+            *find_free_ports(2), options=(), DATABASE_URL=database_url, LISTEN_HOST=LOOPBACK_HOST
+        ) as process,
+    ):
+        assert any(READY_LINE in line for line in process.stdout)
+
+        process.kill()
+
+        process.communicate(timeout=60)
+        assert process.returncode == -signal.SIGKILL
 
 
 def test_port_in_use_is_reported_in_one_line():
