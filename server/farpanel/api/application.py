@@ -2,7 +2,7 @@ from flask_openapi3 import Info, OpenAPI
 
 from farpanel.api.blueprint import BEARER_SCHEME_NAME
 from farpanel.api.errors import create_validation_error_response, register_error_handlers
-from farpanel.api.json_provider import PydanticJsonProvider
+from farpanel.api.json_request import JsonRequest
 from farpanel.api.routes import BLUEPRINTS
 from farpanel.api.schemas.errors import ErrorResponse
 
@@ -21,7 +21,7 @@ def create_api_application() -> OpenAPI:
         static_folder=None,
     )
     app.config["MAX_CONTENT_LENGTH"] = MAX_REQUEST_BYTES
-    app.json = PydanticJsonProvider(app)
+    app.request_class = JsonRequest
     register_error_handlers(app)
     for blueprint in BLUEPRINTS:
         app.register_api(blueprint)

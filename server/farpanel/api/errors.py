@@ -14,6 +14,8 @@ from farpanel.services.errors import ErrorCode, FieldErrorCode, InvalidFieldErro
 logger = logging.getLogger(__name__)
 
 MAX_REPORTED_FIELD_ERRORS = 20
+# The name of an unknown field comes from the request.
+MAX_REPORTED_FIELD_NAME_LENGTH = 100
 
 # Every other code is a conflict with the resource's current state.
 _STATUS_BY_CODE = {
@@ -66,10 +68,10 @@ def create_error_response(code: ErrorCode, message: str, field_errors: dict[str,
 
 def create_validation_error_response(error: ValidationError) -> Response:
     field_errors = {
-        ".".join(map(str, detail["loc"])) or "body": FieldError(
+        ".".join(map(str, detail["loc"]))[:MAX_REPORTED_FIELD_NAME_LENGTH] or "body": FieldError(
             code=_FIELD_CODE_BY_PYDANTIC_TYPE.get(detail["type"], FieldErrorCode.INVALID), message=detail["msg"]
         )
-        for detail in error.errors(include_input=False)[:MAX_REPORTED_FIELD_ERRORS]
+        for detail in error.errors(include_input=False, include_url=False)[:MAX_REPORTED_FIELD_ERRORS]
     }
     return create_error_response(
         ErrorCode.VALIDATION_FAILED, f"invalid fields: {', '.join(field_errors)}", field_errors

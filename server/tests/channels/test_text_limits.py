@@ -43,6 +43,6 @@ def test_blank_text_is_refused(owner, relay_path, field_name):
     assert owner.patch(relay_path, {field_name: " "}).json["fieldErrors"][field_name]["code"] == "tooShort"
 
 
-@pytest.mark.parametrize("name", ["a\x00b", "a\nb"])
+@pytest.mark.parametrize("name", ["a\x00b", "a\x1bb"])
 def test_control_character_is_refused(owner, relay_path, name):
     assert owner.patch(relay_path, {"name": name}).json["fieldErrors"]["name"]["code"] == "invalid"

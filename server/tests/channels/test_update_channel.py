@@ -133,3 +133,11 @@ def test_edit_makes_clients_refetch_the_device_and_history(owner, device, databa
         patch_channel(owner, device, "relay", name="Heater")
 
     assert events["device"] == events["history"] == {device.id}
+
+
+@pytest.mark.parametrize(("scale_max", "expected"), [(1e-9, {}), (5e-324, {"scaleMax": "invalid"})])
+def test_scale_that_would_underflow_is_refused(owner, device, webhook, scale_max, expected):
+    response = owner.patch(f"/channels/{get_channel_id(device, 'adc')}", {"scaleMin": 0, "scaleMax": scale_max})
+
+    assert get_field_errors(response) == expected
+    assert webhook.post_report(device, adc=[1, 0]).json["acceptedCount"] == 1

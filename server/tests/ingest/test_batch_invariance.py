@@ -57,13 +57,6 @@ def count_alarms(context_factory, device):
         return Counter(context.session.execute(statement).all())
 
 
-@hypothesis.settings(
-    derandomize=True,
-    max_examples=20,
-    deadline=None,
-    # Each example creates its own devices.
-    suppress_health_check=[hypothesis.HealthCheck.function_scoped_fixture],
-)
 @hypothesis.given(plans=st.lists(REPORT_PLANS, min_size=20, max_size=40))
 def test_duplicating_reports_and_splitting_batches_keeps_the_alarms(factory, owner, webhook, context_factory, plans):
     webhook.clock.now = START_TIME

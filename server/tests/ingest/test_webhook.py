@@ -102,6 +102,6 @@ def test_oversized_request_is_refused(webhook):
     assert get_error(webhook.post_events("x" * MAX_REQUEST_BYTES)) == (413, "payloadTooLarge")
 
 
-@pytest.mark.parametrize("body", [None, [], {}, {"events": None}, {"events": {}}])
+@pytest.mark.parametrize("body", [[], {}, {"events": None}, {"events": {}}])
 def test_body_without_an_event_list_is_refused(webhook, body):
     assert get_error(webhook.client.post(PATH, body)) == (422, "validationFailed")

@@ -9,11 +9,13 @@ class ApiClient:
         self.token = token
         self.user = user
 
-    def request(self, method, path, body=None, **query):
+    def send_request(self, method, path, **options):
+        """`options` are the keyword arguments of the Flask test client."""
         headers = {"Authorization": f"Bearer {self.token}"} if self.token else {}
-        return self.app.test_client().open(
-            API_PREFIX + path, method=method, json=body, query_string=query or None, headers=headers
-        )
+        return self.app.test_client().open(API_PREFIX + path, method=method, headers=headers, **options)
+
+    def request(self, method, path, body=None, **query):
+        return self.send_request(method, path, json=body, query_string=query or None)
 
     def get(self, path, **query):
         return self.request("GET", path, **query)

@@ -6,11 +6,14 @@ from pydantic import StringConstraints
 
 from farpanel.api.schemas.base import ListSchema, RequestSchema, ResponseSchema
 from farpanel.api.schemas.channels import ChannelSummaryResponse
-from farpanel.api.schemas.fields import NORMALIZED_TEXT, Cursor
+from farpanel.api.schemas.fields import Cursor
+from farpanel.api.schemas.normalization import create_normalizer, normalize_multiline_text
 from farpanel.domain.enums import AlarmClearReason, AlarmCondition, AlarmKind
 
 Note = Annotated[
-    str, StringConstraints(max_length=500, pattern=r"^[^\x00-\x08\x0b\x0c\x0e-\x1f\x7f]*$"), NORMALIZED_TEXT
+    str,
+    StringConstraints(max_length=500, pattern=r"^[^\x00-\x08\x0b\x0c\x0e-\x1f\x7f]*$"),
+    create_normalizer(normalize_multiline_text),
 ]
 
 

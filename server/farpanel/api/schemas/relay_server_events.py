@@ -1,12 +1,10 @@
 """The wire format of the relay server's webhook."""
 
 from dataclasses import dataclass
-from datetime import UTC
 from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import (
-    AfterValidator,
     BaseModel,
     ConfigDict,
     Field,
@@ -15,43 +13,41 @@ from pydantic import (
     StringConstraints,
     TypeAdapter,
     ValidationError,
-    WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
 from pydantic_core import CoreSchema, core_schema
 
 from farpanel.api.schemas.base import ResponseSchema
 from farpanel.api.schemas.channels import IrPayload
-from farpanel.api.schemas.fields import Timestamp
+from farpanel.api.schemas.fields import MIN_NUMBER_MAGNITUDE, Timestamp
 from farpanel.domain.scaling import MAX_RAW_VALUE
 
 MAX_EVENTS_PER_REQUEST = 1000
 
 
-def _build_value_schema(input_schema: CoreSchema, minimum: float, maximum: float) -> GetPydanticSchema:
-    """Convert a value to a float, or to None if it is out of range, with no Python call per value."""
-    readable_schema = core_schema.float_schema(ge=minimum, le=maximum, allow_inf_nan=False)
+def _build_range_schema(minimum: float, maximum: float) -> CoreSchema:
+    return core_schema.float_schema(ge=minimum, le=maximum, allow_inf_nan=False)
+
+
+def _build_value_schema(input_schema: CoreSchema, readable_schema: CoreSchema) -> GetPydanticSchema:
+    """Convert a value to a float, or to None if `readable_schema` refuses it, with no Python call per value."""
     value_schema = core_schema.with_default_schema(readable_schema, default=None, on_error="default")
     schema = core_schema.nullable_schema(core_schema.chain_schema([input_schema, value_schema]))
     return GetPydanticSchema(lambda _source_type, _handler: schema.copy())
 
 
 _NUMBER_SCHEMA = core_schema.float_schema(strict=True)
-BinaryValue = Annotated[float | None, _build_value_schema(core_schema.bool_schema(strict=True), 0, 1)]
-RawValue = Annotated[float | None, _build_value_schema(_NUMBER_SCHEMA, 0, MAX_RAW_VALUE)]
-Current = Annotated[float | None, _build_value_schema(_NUMBER_SCHEMA, 0, 1000)]
-Temperature = Annotated[float | None, _build_value_schema(_NUMBER_SCHEMA, -100, 200)]
-Humidity = Annotated[float | None, _build_value_schema(_NUMBER_SCHEMA, 0, 100)]
+_BOOLEAN_SCHEMA = core_schema.bool_schema(strict=True)
+_FLUSH_TO_ZERO_SCHEMA = core_schema.with_default_schema(
+    core_schema.float_schema(ge=MIN_NUMBER_MAGNITUDE), default=0.0, on_error="default"
+)
+_RAW_VALUE_SCHEMA = core_schema.chain_schema([_build_range_schema(0, MAX_RAW_VALUE), _FLUSH_TO_ZERO_SCHEMA])
 
-_DATE_TEXT_SCHEMA = core_schema.str_schema(pattern=r"^[0-9]{4}-")
-MeasurementTime = Annotated[
-    Timestamp,
-    # pydantic would otherwise read any number as a Unix time.
-    GetPydanticSchema(lambda source_type, handler: core_schema.chain_schema([_DATE_TEXT_SCHEMA, handler(source_type)])),
-    # RFC 3339 allows offsets of 16 hours or more, which PostgreSQL refuses.
-    AfterValidator(lambda timestamp: timestamp.astimezone(UTC)),
-    WithJsonSchema({"type": "string", "format": "date-time"}),
-]
+BinaryValue = Annotated[float | None, _build_value_schema(_BOOLEAN_SCHEMA, _build_range_schema(0, 1))]
+RawValue = Annotated[float | None, _build_value_schema(_NUMBER_SCHEMA, _RAW_VALUE_SCHEMA)]
+Current = Annotated[float | None, _build_value_schema(_NUMBER_SCHEMA, _build_range_schema(0, 1000))]
+Temperature = Annotated[float | None, _build_value_schema(_NUMBER_SCHEMA, _build_range_schema(-100, 200))]
+Humidity = Annotated[float | None, _build_value_schema(_NUMBER_SCHEMA, _build_range_schema(0, 100))]
 
 
 class _EventSchema(BaseModel):
@@ -65,7 +61,7 @@ class ReportEvent(_EventSchema):
     """A value that is null, not finite or outside its readable range is stored as unreadable."""
 
     type: Literal["report"]
-    measured_at: MeasurementTime
+    measured_at: Timestamp
     relay: Annotated[list[BinaryValue], Field(min_length=3, max_length=3)]
     dac: Annotated[list[RawValue], Field(min_length=2, max_length=2)]
     """Readable from 0 to 4095."""
@@ -91,7 +87,7 @@ class AckEvent(_EventSchema):
 
 class DisconnectEvent(_EventSchema):
     type: Literal["disconnect"]
-    measured_at: MeasurementTime
+    measured_at: Timestamp
 
 
 @dataclass(frozen=True)

@@ -14,7 +14,8 @@ from farpanel.domain.readings import TimeRange
 from farpanel.models import Device
 
 CONTENT_TYPE = "text/csv; charset=utf-8"
-FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
+# Spreadsheets in East Asian locales also start a formula at the full-width forms.
+FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "＝", "＋", "－", "＠")
 LARGE_VALUE_MAGNITUDE = 1000
 
 CsvRow = Sequence[str | float | None]
