@@ -7,6 +7,7 @@ from farpanel.api.authentication import register_authentication
 from farpanel.api.context import register_context_factory
 from farpanel.api.live.connections import register_live_channel
 from farpanel.api.live.input_limit import limit_websocket_input
+from farpanel.api.live.protocol_errors import handle_websocket_errors
 from farpanel.domain.clock import Clock, get_utc_now
 from farpanel.gateways import Gateways
 from farpanel.services.context import ServiceContextFactory
@@ -21,5 +22,6 @@ def create_app(settings: Settings, gateways: Gateways, clock: Clock = get_utc_no
     register_live_channel(app, context_factory)
     app.register_blueprint(cli.blueprint)
     proxy_count = settings.trusted_proxy_count
-    app.wsgi_app = ProxyFix(limit_websocket_input(app.wsgi_app), x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    wsgi_app = handle_websocket_errors(limit_websocket_input(app.wsgi_app))
+    app.wsgi_app = ProxyFix(wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
     return app

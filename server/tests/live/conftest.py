@@ -14,14 +14,27 @@ from tests.support.settings import create_test_settings
 
 
 @pytest.fixture(scope="session")
-def server_url(database_url):
+def server_log_path(tmp_path_factory):
+    return tmp_path_factory.mktemp("live") / "api.log"
+
+
+@pytest.fixture(scope="session")
+def server_url(database_url, server_log_path):
     [port] = find_free_ports(1)
     url = f"http://127.0.0.1:{port}"
-    environment = create_environment(create_test_settings(database_url))
-    with closing(Supervisor(f"{url}/api/v1/health")) as supervisor:
-        supervisor.start_process(ChildProcess("API", create_api_command(port, worker_count=1), environment))
+    environment = create_environment(create_test_settings(database_url, log_level="DEBUG"))
+    command = [*create_api_command(port, worker_count=1), "--access-logfile=-"]
+    with server_log_path.open("ab") as log_file, closing(Supervisor(f"{url}/api/v1/health")) as supervisor:
+        supervisor.start_process(ChildProcess("API", command, environment, log_file))
         supervisor.wait_until_api_responds()
         yield url
+
+
+@pytest.fixture
+def read_server_log(server_url, server_log_path):
+    """Return a function that reads what the server has logged since the test began."""
+    start_offset = server_log_path.stat().st_size
+    return lambda: server_log_path.read_bytes()[start_offset:].decode()
 
 
 @pytest.fixture

@@ -39,12 +39,12 @@ def test_removed_member_gets_no_further_event(subscribe_user, owner, operator, d
     assert str(device.id) not in collect_device_ids(client)
 
 
-def test_event_named_connect_keeps_no_earlier_subscription(
+def test_event_named_connect_does_not_change_the_user(
     subscribe_user, operator, guest, device, webhook, collect_device_ids
 ):
-    client = subscribe_user(operator)
+    client = subscribe_user(guest)
 
-    client.socket.call("connect", (None, {"token": guest.token}))
+    client.socket.emit("connect", (None, {"token": operator.token}))
     webhook.post_report(device)
 
     assert str(device.id) not in collect_device_ids(client)

@@ -1,16 +1,10 @@
-from contextlib import closing
 from datetime import datetime
 
 import pytest
 import websocket
 
 from farpanel.api.live.input_limit import MAX_INPUT_BYTES_PER_CONNECTION
-from tests.support.live_client import EVENT_TIMEOUT_SECONDS
-
-
-def open_websocket(server_url, **options):
-    url = f"{server_url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket"
-    return closing(websocket.create_connection(url, timeout=EVENT_TIMEOUT_SECONDS, **options))
+from tests.support.live_client import open_websocket
 
 
 def test_heartbeat_repeats_every_5_seconds(subscribe_user, guest):

@@ -1,9 +1,28 @@
+import json
 import time
+from contextlib import contextmanager
 from queue import Queue
 
 import socketio
+import websocket
 
 EVENT_TIMEOUT_SECONDS = 15
+SOCKET_PATH = "/socket.io/?EIO=4&transport=websocket"
+
+
+@contextmanager
+def open_websocket(server_url, **options):
+    url = server_url.replace("http", "ws") + SOCKET_PATH
+    connection = websocket.create_connection(url, timeout=EVENT_TIMEOUT_SECONDS, **options)
+    try:
+        yield connection
+    finally:
+        connection.shutdown()
+
+
+class _ClientPacket(socketio.packet.Packet):
+    # `create_app` sets the server's JSON module on the base class, and that module refuses to encode invalid text.
+    json = json
 
 
 class LiveClient:
@@ -12,7 +31,7 @@ class LiveClient:
     def __init__(self, **websocket_options):
         self.events = Queue()
         self.socket = socketio.Client(
-            reconnection=False, handle_sigint=False, websocket_extra_options=websocket_options
+            reconnection=False, serializer=_ClientPacket, handle_sigint=False, websocket_extra_options=websocket_options
         )
         self.socket.on("*", lambda name, payload: self.events.put((name, payload)))
         self.socket.on("connect_error", lambda error: self.events.put(("connect_error", error)))

@@ -1,4 +1,4 @@
-"""Accepts and authenticates Socket.IO clients. Their events have no handler, and so are ignored.
+"""Accepts and authenticates Socket.IO clients. Their events are ignored.
 
 The type stubs of Flask-SocketIO lack the documented names that are marked with `type: ignore` here.
 """
@@ -14,8 +14,10 @@ from jwt import PyJWTError
 from pydantic import BaseModel
 from sqlalchemy.exc import SQLAlchemyError
 
+from farpanel.api.live import json_codec
 from farpanel.api.live.forwarder import Forwarder
 from farpanel.api.live.listener import listen_for_changes
+from farpanel.api.live.protocol_errors import RestrictedPacket
 from farpanel.api.live.subscriptions import LiveClient
 from farpanel.models import AuthToken
 from farpanel.services.accounts.auth_tokens import authenticate_token
@@ -72,6 +74,8 @@ def register_live_channel(app: Flask, context_factory: ServiceContextFactory) ->
         transports=["websocket"],
         max_http_buffer_size=MAX_MESSAGE_BYTES,
         async_handlers=False,
+        serializer=RestrictedPacket,
+        json=json_codec,
         # Disables the Origin check. It protects cookies, which this API does not use, and behind a TLS proxy it would
         # refuse the Origin header that React Native derives from the public URL.
         cors_allowed_origins=[],

@@ -23,6 +23,13 @@ class _LimitedSocket:
             raise ConnectionAbortedError(f"WebSocket client sent more than {MAX_INPUT_BYTES_PER_CONNECTION} bytes")
         return data
 
+    def sendall(self, data: bytes) -> None:
+        try:
+            self._socket.sendall(data)
+        except OSError as error:
+            # This is the only error that simple-websocket expects when it sends a close frame to a closed socket.
+            raise BrokenPipeError from error
+
     def __getattr__(self, name: str) -> object:
         return getattr(self._socket, name)
 

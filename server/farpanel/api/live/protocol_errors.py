@@ -11,6 +11,7 @@ from farpanel.api.errors import create_error_response
 from farpanel.services.errors import ErrorCode
 
 _ACCEPTED_TYPE_PREFIXES = (str(packet.CONNECT), str(packet.DISCONNECT))
+_DECODING_ERRORS = (ValueError, RecursionError)
 
 
 class RestrictedPacket(packet.Packet):  # type: ignore[misc]
@@ -25,7 +26,7 @@ class RestrictedPacket(packet.Packet):  # type: ignore[misc]
 
     def decode(self, encoded_packet: object) -> None:
         if isinstance(encoded_packet, str) and encoded_packet.startswith(_ACCEPTED_TYPE_PREFIXES):
-            with suppress(ValueError):
+            with suppress(*_DECODING_ERRORS):
                 super().decode(encoded_packet)
                 return
         self.packet_type = packet.ACK
@@ -33,14 +34,16 @@ class RestrictedPacket(packet.Packet):  # type: ignore[misc]
 
 def handle_websocket_errors(app: WSGIApplication) -> WSGIApplication:
     def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
-        if "HTTP_UPGRADE" not in environ:
+        if "upgrade" not in map(str.strip, environ.get("HTTP_CONNECTION", "").lower().split(",")):
+            # Engine.IO refuses a handshake that lacks both headers, but fails on one that has only this one.
+            environ.pop("HTTP_UPGRADE", None)
             return app(environ, start_response)
         try:
             return app(environ, start_response)
         except RemoteProtocolError as error:
             response = create_error_response(ErrorCode.BAD_REQUEST, f"WebSocket handshake is invalid: {error}")
             return response(environ, start_response)
-        except ValueError:
+        except _DECODING_ERRORS:
             # A frame was not an Engine.IO packet. StopIteration makes gunicorn close the socket with no HTTP response.
             raise StopIteration from None
 

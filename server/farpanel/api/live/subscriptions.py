@@ -20,8 +20,6 @@ class Subscriptions:
         self._socket_ids_by_subject_id: dict[UUID, set[str]] = {}
 
     def add_client(self, client: LiveClient) -> None:
-        # An event named "connect" runs the connect handler again, possibly with another token.
-        self.remove_client(client.socket_id)
         self._clients[client.socket_id] = client
 
     def remove_client(self, socket_id: str) -> None:
