@@ -1,4 +1,5 @@
-from sqlalchemy import Engine, create_engine, make_url
+import psycopg
+from sqlalchemy import Engine, ExceptionContext, create_engine, event, make_url
 
 _CONNECT_ARGUMENTS = {
     "connect_timeout": 5,
@@ -14,7 +15,7 @@ _CONNECT_ARGUMENTS = {
 
 def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
     """Create an engine for a plain `postgresql://` URL."""
-    return create_engine(
+    engine = create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=pool_size,
         pool_pre_ping=True,
@@ -22,3 +23,12 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
         hide_parameters=True,
         connect_args=_CONNECT_ARGUMENTS,
     )
+    event.listen(engine, "handle_error", _remove_error_details)
+    return engine
+
+
+def _remove_error_details(context: ExceptionContext) -> None:
+    """Keep the first line of the message, because PostgreSQL's DETAIL and CONTEXT lines quote the refused values."""
+    if isinstance(context.original_exception, psycopg.DataError | psycopg.IntegrityError):
+        for error in filter(None, (context.original_exception, context.sqlalchemy_exception)):
+            error.args = (str(error).partition("\n")[0],)

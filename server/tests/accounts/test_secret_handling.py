@@ -1,10 +1,13 @@
 import logging
 import re
+import traceback
 
 import pytest
+from sqlalchemy.exc import IntegrityError
 
 from farpanel.gateways.mail import MailError
 from farpanel.gateways.relay_server import NotDeliveredError
+from farpanel.worker import JOBS
 from tests.support.accounts import PASSWORD, post_code, post_sign_in, post_sign_up, register_push_token, request_code
 from tests.support.api_client import ApiClient
 from tests.support.database import dump_database
@@ -53,6 +56,26 @@ def test_no_table_holds_a_secret(app, gateways, context_factory):
     secrets = run_account_flows(app, gateways)
 
     assert find_secrets([EMAIL, *secrets], dump_database(context_factory.engine)) == [EMAIL]
+
+
+def test_no_job_argument_holds_a_secret(app, gateways, context_factory):
+    """The broker stores the arguments, and Celery can log them when a job fails."""
+    secrets = run_account_flows(app, gateways)
+
+    with context_factory.open_context() as context:
+        arguments = [key for job in JOBS for key in job.claim(context)]
+
+    assert arguments != []
+    assert find_secrets([*secrets, PUSH_TOKEN, EMAIL], repr(arguments)) == []
+
+
+def test_database_error_quotes_no_value_of_its_row(factory, owner):
+    factory.add_push_token(owner, PUSH_TOKEN)
+
+    with pytest.raises(IntegrityError, match="pk_push_tokens") as error_info:
+        factory.add_push_token(owner, PUSH_TOKEN)
+
+    assert PUSH_TOKEN not in "".join(traceback.format_exception(error_info.value))
 
 
 def test_smtp_reply_that_quotes_the_code_is_redacted(anonymous, gateways, caplog):
