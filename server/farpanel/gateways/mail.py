@@ -5,6 +5,7 @@ import ssl
 from contextlib import ExitStack
 from typing import Protocol
 
+from email_validator import EmailNotValidError, validate_email
 from flask import Flask
 from flask_mail import BadHeaderError, Connection, Mail, Message
 
@@ -51,9 +52,14 @@ class SmtpMailGateway:
     def send_mail(self, recipient: str, subject: str, body: str) -> None:
         try:
             with self._app.app_context(), _SmtpConnection(self._mail, self._timeout_seconds) as smtp:
-                smtp.send(Message(_sanitize_subject(subject), recipients=[recipient], body=body))
-        except (OSError, BadHeaderError, UnicodeError) as error:
+                smtp.send(Message(_sanitize_subject(subject), recipients=[_encode_address(recipient)], body=body))
+        except (OSError, BadHeaderError, EmailNotValidError, UnicodeError) as error:
             raise MailError(f"SMTP delivery failed: {error!r}") from error
+
+
+def _encode_address(address: str) -> str:
+    # Flask-Mail would apply IDNA 2003, which turns a domain with "ß" into another domain, with "ss".
+    return validate_email(address, check_deliverability=False).ascii_email or address
 
 
 def _sanitize_subject(subject: str) -> str:

@@ -43,6 +43,12 @@ def test_encoded_word_in_the_subject_is_not_decoded(smtp_port, message_store):
     assert [email.subject for email in message_store.emails] == ["= ?utf-8?q?Cold=0D=0Aroom?="]
 
 
+def test_international_domain_is_not_mapped_to_another_domain(smtp_port, message_store):
+    create_gateway(smtp_port).send_mail("owner@straße.example", "Subject", "Body")
+
+    assert [email.to for email in message_store.emails] == ["owner@xn--strae-oqa.example"]
+
+
 def test_recipient_with_a_line_break_is_refused(smtp_port):
     with pytest.raises(MailError):
         create_gateway(smtp_port).send_mail(f"{RECIPIENT}\r\nBcc: other@example.com", "Subject", "Body")
