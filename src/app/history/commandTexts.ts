@@ -1,9 +1,9 @@
 import type { Command, HistoryEntry, Schemas } from "../../protocol/api/types";
 import { formatChannelValue } from "../format/channelValues";
 
-export type CommandResult = Command["status"] | Schemas["CommandSkipReason"];
+export type CommandResultCode = Command["status"] | Schemas["CommandSkipReason"];
 
-const RESULT_TEXTS: Record<CommandResult, string> = {
+const RESULT_TEXTS: Record<CommandResultCode, string> = {
   pending: "Pending",
   done: "Done",
   failed: "Failed",
@@ -23,13 +23,13 @@ const FAILURE_CAUSES: Record<Schemas["CommandFailure"], string> = {
   relayServerUnavailable: "the device couldn’t be reached",
 };
 
-export function getCommandResult({ skipReason, status }: Command): CommandResult {
+export function getResultCode({ skipReason, status }: Command): CommandResultCode {
   return skipReason ?? status;
 }
 
 /** "Done", "Already on" or "Failed: the device was offline". */
 export function formatCommandResult(command: Command): string {
-  const resultText = RESULT_TEXTS[getCommandResult(command)];
+  const resultText = RESULT_TEXTS[getResultCode(command)];
   const cause = command.error && FAILURE_CAUSES[command.error];
   return cause ? `${resultText}: ${cause}` : resultText;
 }

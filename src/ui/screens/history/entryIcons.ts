@@ -1,11 +1,11 @@
-import { type CommandResult, getCommandResult } from "../../../app/history/commandTexts";
+import { type CommandResultCode, getResultCode } from "../../../app/history/commandTexts";
 import type { HistoryEntry } from "../../../protocol/api/types";
 import type { Tone } from "../../theme/colors";
 import type { IconName } from "../../theme/icons";
 
 type EntryIcon = readonly [name: IconName, tone: Tone];
 
-const COMMAND_ICONS: Record<CommandResult, EntryIcon> = {
+const COMMAND_ICONS: Record<CommandResultCode, EntryIcon> = {
   pending: ["hourglass_top", "accent"],
   done: ["check_circle", "success"],
   failed: ["cancel", "danger"],
@@ -48,7 +48,7 @@ const ENTRY_ICONS: Record<HistoryEntry["type"], EntryIcon> = {
 
 export function getEntryIcon({ type, command, details }: HistoryEntry): EntryIcon {
   if (details.clearReason === "normal") return ["verified", "success"];
-  const icon = type === "command" && command ? COMMAND_ICONS[getCommandResult(command)] : ENTRY_ICONS[type];
+  const icon = type === "command" && command ? COMMAND_ICONS[getResultCode(command)] : ENTRY_ICONS[type];
   // A newer server can send a type or a result that this version does not know.
   return icon ?? DEFAULT_ICON;
 }

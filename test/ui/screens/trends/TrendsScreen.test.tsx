@@ -202,12 +202,16 @@ describe("moving in time", () => {
   it("keeps the user's period across a visit to another tab", async () => {
     await openTrends({ params: OLD_ALARM_PARAMS });
     await pressControl("button", "Back to now");
+    // Before its first layout, the tab view unmounts every tab that is not focused.
+    fireEvent(screen.getByRole("tab", { name: "Trends" }), "layout", {
+      nativeEvent: { layout: { width: 390, height: 700 } },
+    });
 
     for (const name of ["Dashboard", "Trends"]) {
       fireEvent.press(screen.getByRole("tab", { name }));
       await advanceTime();
     }
 
-    expect(screen.getByText("Last 24 hours")).toBeOnTheScreen();
+    expect(screen.getByRole("slider", { name: /Pressure. Last 24 hours/ })).toBeOnTheScreen();
   });
 });
