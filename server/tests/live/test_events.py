@@ -1,7 +1,9 @@
 from uuid import uuid4
 
+from farpanel.api.live.forwarder import MAX_DEVICE_STATES_PER_PASS
 from tests.support.factory import get_channel_id
 from tests.support.raised_alarms import raise_alarm
+from tests.support.relay_events import build_report
 
 
 def test_report_sends_the_state_that_the_api_returns(subscribe_user, operator, device, webhook):
@@ -16,6 +18,16 @@ def test_report_sends_the_state_that_the_api_returns(subscribe_user, operator, d
     assert {state["channelId"]: state for state in event["channelStates"]} == {
         channel["id"]: channel["state"] for channel in expected["channels"]
     }
+
+
+def test_batch_larger_than_one_pass_sends_the_state_of_every_device(subscribe_user, owner, factory, webhook, clock):
+    devices = [factory.create_device(owner) for _ in range(MAX_DEVICE_STATES_PER_PASS + 1)]
+    client = subscribe_user(owner)
+
+    webhook.post_events(*(build_report(device, clock.now) for device in devices))
+
+    device_ids = {client.wait_for_event("deviceState")["deviceId"] for _ in devices}
+    assert device_ids == {str(device.id) for device in devices}
 
 
 def test_guest_gets_the_state_of_the_test_device(subscribe_user, guest, shared_device, webhook):

@@ -2,6 +2,7 @@
 
 import logging
 from collections.abc import Sequence
+from itertools import islice
 from typing import Protocol
 from uuid import UUID
 
@@ -23,6 +24,8 @@ logger = logging.getLogger(__name__)
 
 RETRY_DELAY_SECONDS = 1
 FORWARDING_TIMEOUT_SECONDS = 30
+# Building events does not yield, so an unbounded pass would stall the requests of this process, with their locks held.
+MAX_DEVICE_STATES_PER_PASS = 25
 
 _INVALIDATE_ALL = InvalidateEvent(resource=LiveResource.ALL, device_id=None)
 
@@ -42,6 +45,8 @@ class Forwarder:
         self._subscriptions = Subscriptions()
         self._has_work = Event()
         self._changed_ids: dict[LiveTopic, set[UUID]] = {}
+        # An ordered set: the device that has waited longest is first.
+        self._queued_device_ids: dict[UUID, None] = {}
         self._stale_socket_ids: set[str] = set()
         self._is_heartbeat_due = False
         self._is_listening = False
@@ -60,6 +65,8 @@ class Forwarder:
             return
         if payload.topic is LiveTopic.ACCESS:
             self._stale_socket_ids.update(*map(self._subscriptions.list_socket_ids, payload.ids))
+        elif payload.topic is LiveTopic.DEVICE_STATE:
+            self._queued_device_ids |= dict.fromkeys(filter(self._subscriptions.has_subscribers, payload.ids))
         else:
             self._changed_ids.setdefault(payload.topic, set()).update(payload.ids)
         self._has_work.set()
@@ -98,8 +105,7 @@ class Forwarder:
                     self._forward_pending_changes(session)
 
     def _forward_pending_changes(self, session: Session) -> None:
-        changed_ids, self._changed_ids = self._changed_ids, {}
-        events = load_events(session, changed_ids, self._subscriptions.has_subscribers)
+        events = load_events(session, self._dequeue_changes(), self._subscriptions.has_subscribers)
         # Access is refreshed after the read, so that a member who was removed meanwhile does not get its result.
         self._refresh_stale_clients(session)
         for event in events:
@@ -107,6 +113,15 @@ class Forwarder:
         if self._is_heartbeat_due:
             self._is_heartbeat_due = False
             self._emit_heartbeat([client.socket_id for client in self._subscriptions.list_clients()])
+
+    def _dequeue_changes(self) -> dict[LiveTopic, set[UUID]]:
+        device_ids = set(islice(self._queued_device_ids, MAX_DEVICE_STATES_PER_PASS))
+        for device_id in device_ids:
+            del self._queued_device_ids[device_id]
+        if self._queued_device_ids:
+            self._has_work.set()
+        changed_ids, self._changed_ids = self._changed_ids, {}
+        return changed_ids | {LiveTopic.DEVICE_STATE: device_ids}
 
     def _refresh_stale_clients(self, session: Session) -> None:
         clients = self._subscriptions.get_clients(self._stale_socket_ids)
@@ -134,4 +149,4 @@ class Forwarder:
         recipient_ids = [socket_id for socket_id in socket_ids if socket_id not in self._stale_socket_ids]
         # An empty `to` would broadcast.
         if recipient_ids:
-            self._server.emit(name, payload.model_dump(mode="json"), to=recipient_ids)
+            self._server.emit(name, payload, to=recipient_ids)
