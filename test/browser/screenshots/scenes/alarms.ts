@@ -19,12 +19,12 @@ async function openAlarms({ page, launchApp }: AppPage, options: InstallOptions,
 export const scenes: Scene[] = [
   {
     name: "alarms-live",
-    arrange: async (appPage) => openAlarms(appPage, { account: await signInSeededOwner() }, /^Now$/),
+    arrange: async (appPage) => openAlarms(appPage, { account: await signInSeededOwner() }, /^Past$/),
   },
   {
     name: "alarms-notifications-denied",
     arrange: async (appPage) =>
-      openAlarms(appPage, { account: await signInSeededOwner(), push: { permission: "denied" } }, /^Now$/),
+      openAlarms(appPage, { account: await signInSeededOwner(), push: { permission: "denied" } }, /^Past$/),
   },
   {
     name: "alarms-none-active",
@@ -61,7 +61,7 @@ export const scenes: Scene[] = [
   {
     name: "alarms-phone-offline",
     async arrange(appPage) {
-      await openAlarms(appPage, { account: await signInSeededOwner() }, /^Now$/);
+      await openAlarms(appPage, await createActiveAlarm(), /^Now9\.0/);
       await appPage.disconnectNetwork();
       await waitForText(appPage.page, "Last reading");
     },
