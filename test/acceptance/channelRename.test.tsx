@@ -1,7 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createAccount, createDevice, createGuest, fetchTestDevice, getChannel } from "../support/backend";
+import { lockTestDevice } from "../support/lockTestDevice";
 import { openDashboard, openTestDeviceDashboard } from "../support/openDashboard";
+
+lockTestDevice();
 
 async function renameToHeater(name: string) {
   fireEvent.press(screen.getByRole("button", { name: `Edit ${name}` }));

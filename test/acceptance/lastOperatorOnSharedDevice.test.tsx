@@ -1,7 +1,10 @@
 import { fireEvent, waitFor } from "@testing-library/react-native";
 
 import { createGuest, fetchTestDevice, getChannel } from "../support/backend";
+import { lockTestDevice } from "../support/lockTestDevice";
 import { openTestDeviceDashboard } from "../support/openDashboard";
+
+lockTestDevice();
 
 it("shows phone B's guest label on phone A after phone B toggles relay 2", async () => {
   const { name, state } = getChannel(await fetchTestDevice(await createGuest()), "relay", 1);

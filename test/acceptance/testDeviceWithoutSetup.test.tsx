@@ -1,7 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createGuest, fetchTestDevice, getChannel } from "../support/backend";
+import { lockTestDevice } from "../support/lockTestDevice";
 import { openTestDeviceDashboard } from "../support/openDashboard";
+
+lockTestDevice();
 
 it("lets a fresh install flip relay 1 of the test device within 10 s, as a guest", async () => {
   const { name, state } = getChannel(await fetchTestDevice(await createGuest()), "relay", 0);
