@@ -67,7 +67,7 @@ COLD_ROOM = SiteDefinition(
         TEMP: {"name": "Room temp"},
     },
     ir_slots=(IrSlot.ON, IrSlot.OFF, IrSlot.TOGGLE),
-    favorites=(RELAY_1,),
+    favorites=(TEMP, RELAY_1),
     rules=(
         RuleDefinition(TEMP, AlarmCondition.ABOVE, 8, hold_sec=60, repeat_min=15, alarms=HIGH_TEMPERATURE_ALARMS),
         RuleDefinition(TEMP, AlarmCondition.BELOW, 0, hold_sec=300, repeat_min=30, alarms=LOW_TEMPERATURE_ALARMS),

@@ -50,7 +50,7 @@ GREENHOUSE = SiteDefinition(
         TEMP: {"name": "Air temp"},
     },
     ir_slots=(IrSlot.TOGGLE,),
-    favorites=(RELAY_2, RELAY_3),
+    favorites=(TEMP, ADC_1, RELAY_2, RELAY_3),
     rules=(
         RuleDefinition(TEMP, AlarmCondition.BELOW, 4, hold_sec=300, repeat_min=15, alarms=FROST_ALARMS),
         RuleDefinition(TEMP, AlarmCondition.ABOVE, 35, hold_sec=300, repeat_min=30, alarms=HEAT_ALARMS),
