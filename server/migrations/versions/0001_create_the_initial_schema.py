@@ -284,6 +284,7 @@ def upgrade() -> None:
         sa.Column(
             "platform", sa.Enum("ios", "android", name="pushplatform", native_enum=False, length=32), nullable=False
         ),
+        sa.Column("notifications_allowed", sa.Boolean(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("auth_token_id", sa.Uuid(), nullable=True),
         sa.Column("registered_at", sa.DateTime(timezone=True), nullable=False),
