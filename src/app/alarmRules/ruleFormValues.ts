@@ -83,3 +83,7 @@ function validateField(values: RuleFormValues, name: NumberFieldName): string | 
 function getFieldText(values: RuleFormValues, name: NumberFieldName): string {
   return name === "deadband" && values.deadband.trim() === "" ? "0" : values[name];
 }
+
+export function isRuleLimitReached(rules: readonly AlarmRule[]): boolean {
+  return rules.length >= MAX_RULE_COUNT;
+}

@@ -8,17 +8,16 @@ import {
 import { useAccount } from "../../../app/account/useAccount";
 import { useReauthentication } from "../../../app/account/useReauthentication";
 import { useForm } from "../../../app/forms/useForm";
+import { useIsOffline } from "../../../app/live/useIsOffline";
 import { Banner } from "../../components/Banner";
-import { FormContainer } from "../../components/FormContainer";
 import { ListGroup } from "../../components/ListGroup";
 import { ListRow } from "../../components/ListRow";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { ScreenLayout } from "../../components/ScreenLayout";
 import { SectionHeader } from "../../components/SectionHeader";
 import { showToast } from "../../components/showToast";
 import { SubmitButton } from "../../components/SubmitButton";
 import { Subtitle } from "../../components/Subtitle";
 import type { RootScreenProps } from "../../navigation/routes";
+import { EditorLayout } from "../EditorLayout";
 import { QueryPlaceholder } from "../QueryPlaceholder";
 import { ReauthenticationFields } from "./ReauthenticationFields";
 
@@ -26,20 +25,19 @@ export function AccountDeleteScreen({ navigation }: RootScreenProps<"AccountDele
   const { email } = useAccount();
   const query = useOwnedDevices();
   return (
-    <ScreenLayout header={<ScreenHeader title="Delete account" subtitle={email} onBack={navigation.goBack} />}>
-      <FormContainer>
-        {query.data ? (
-          <AccountDeleteForm ownedDevices={query.data} />
-        ) : (
-          <QueryPlaceholder query={query} errorTitle="Couldn’t load your devices" />
-        )}
-      </FormContainer>
-    </ScreenLayout>
+    <EditorLayout title="Delete account" subtitle={email}>
+      {query.data ? (
+        <AccountDeleteForm ownedDevices={query.data} />
+      ) : (
+        <QueryPlaceholder query={query} errorTitle="Couldn’t load your devices" />
+      )}
+    </EditorLayout>
   );
 }
 
 function AccountDeleteForm({ ownedDevices }: { readonly ownedDevices: readonly OwnedDevice[] }) {
   const deleteAccount = useDeleteAccount();
+  const isOffline = useIsOffline();
   const reauthentication = useReauthentication();
   const form = useForm({
     initialValues: reauthentication.initialValues,
@@ -62,7 +60,12 @@ function AccountDeleteForm({ ownedDevices }: { readonly ownedDevices: readonly O
       {ownedDevices.length > 0 && <OwnedDeviceList ownedDevices={ownedDevices} />}
       <SectionHeader title="Confirm it’s you" />
       <ReauthenticationFields reauthentication={reauthentication} form={form} />
-      <SubmitButton form={form} label={formatDeletionLabel(ownedDevices.length)} variant="danger" />
+      <SubmitButton
+        form={form}
+        label={formatDeletionLabel(ownedDevices.length)}
+        variant="danger"
+        disabled={isOffline}
+      />
     </>
   );
 }

@@ -14,12 +14,13 @@ interface CodeVerificationFormProps {
   /** The address to which a code has just been sent. */
   readonly email: string;
   readonly submitLabel: string;
+  readonly disabled?: boolean;
   readonly onSubmit: (code: string) => Promise<unknown>;
   /** Further links, below the one that sends a new code. */
   readonly children?: ReactNode;
 }
 
-export function CodeVerificationForm({ email, submitLabel, onSubmit, children }: CodeVerificationFormProps) {
+export function CodeVerificationForm({ email, submitLabel, disabled, onSubmit, children }: CodeVerificationFormProps) {
   const form = useForm({
     initialValues: { code: "" },
     validate: ({ code }) => ({ code: validateOneTimeCode(code) }),
@@ -39,7 +40,7 @@ export function CodeVerificationForm({ email, submitLabel, onSubmit, children }:
         We sent a code to <StrongText>{email}</StrongText>. It works for 10 minutes.
       </ThemedText>
       <CodeField label="Code" hint="Not there? Check your spam folder." autoFocus {...form.getFieldProps("code")} />
-      <SubmitButton form={form} label={submitLabel} />
+      <SubmitButton form={form} label={submitLabel} disabled={disabled} />
       <View>
         <ResendCodeLink email={email} onResend={() => form.setValue("code", "")} />
         {children}

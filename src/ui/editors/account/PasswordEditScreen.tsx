@@ -1,19 +1,18 @@
 import { useAccount } from "../../../app/account/useAccount";
 import { usePasswordForm } from "../../../app/account/usePasswordForm";
+import { useIsOffline } from "../../../app/live/useIsOffline";
 import { Banner } from "../../components/Banner";
-import { FormContainer } from "../../components/FormContainer";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { ScreenLayout } from "../../components/ScreenLayout";
 import { showToast } from "../../components/showToast";
 import { SubmitButton } from "../../components/SubmitButton";
 import type { RootScreenProps } from "../../navigation/routes";
-import { UnsavedChangesGuard } from "../UnsavedChangesGuard";
+import { EditorLayout } from "../EditorLayout";
 import { NewPasswordField } from "./NewPasswordField";
 import { ReauthenticationFields } from "./ReauthenticationFields";
 
 export function PasswordEditScreen({ navigation, route }: RootScreenProps<"PasswordEdit">) {
   const isReset = route.params?.isReset ?? false;
   const { hasPassword } = useAccount();
+  const isOffline = useIsOffline();
   const { form, reauthentication } = usePasswordForm(isReset, () => {
     navigation.goBack();
     showToast({ title: "Password saved", tone: "success" });
@@ -23,14 +22,11 @@ export function PasswordEditScreen({ navigation, route }: RootScreenProps<"Passw
     : { title: hasPassword ? "Change password" : "Set a password" };
 
   return (
-    <ScreenLayout header={<ScreenHeader {...headerTexts} onBack={navigation.goBack} />}>
-      <FormContainer>
-        <Banner message="Saving signs you out on your other phones. They get no alarms until you sign in again." />
-        {reauthentication && <ReauthenticationFields reauthentication={reauthentication} form={form} />}
-        <NewPasswordField {...form.getFieldProps("newPassword")} label="New password" onSubmitEditing={form.submit} />
-        <SubmitButton form={form} label="Save password" />
-      </FormContainer>
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
-    </ScreenLayout>
+    <EditorLayout {...headerTexts} hasUnsavedChanges={form.hasUnsavedChanges}>
+      <Banner message="Saving signs you out on your other phones. They get no alarms until you sign in again." />
+      {reauthentication && <ReauthenticationFields reauthentication={reauthentication} form={form} />}
+      <NewPasswordField {...form.getFieldProps("newPassword")} label="New password" onSubmitEditing={form.submit} />
+      <SubmitButton form={form} label="Save password" disabled={isOffline} />
+    </EditorLayout>
   );
 }

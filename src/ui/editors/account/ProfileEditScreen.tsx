@@ -3,13 +3,8 @@ import { validateDisplayName } from "../../../app/account/accountValidation";
 import { useAccount } from "../../../app/account/useAccount";
 import { normalizeText } from "../../../app/forms/textInput";
 import { useForm } from "../../../app/forms/useForm";
-import { FormContainer } from "../../components/FormContainer";
-import { HeaderTextButton } from "../../components/HeaderTextButton";
-import { InlineError } from "../../components/InlineError";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { ScreenLayout } from "../../components/ScreenLayout";
 import type { RootScreenProps } from "../../navigation/routes";
-import { UnsavedChangesGuard } from "../UnsavedChangesGuard";
+import { EditorLayout } from "../EditorLayout";
 import { DisplayNameField } from "./DisplayNameField";
 
 export function ProfileEditScreen({ navigation }: RootScreenProps<"ProfileEdit">) {
@@ -21,20 +16,15 @@ export function ProfileEditScreen({ navigation }: RootScreenProps<"ProfileEdit">
     onSubmit: ({ displayName }) =>
       updateAccount.mutateAsync({ displayName: normalizeText(displayName) }, { onSuccess: () => navigation.goBack() }),
   });
-  const saveButton = <HeaderTextButton label="Save" busy={form.isSubmitting} onPress={form.submit} />;
 
   return (
-    <ScreenLayout header={<ScreenHeader title="Your name" onBack={navigation.goBack} actions={saveButton} />}>
-      <FormContainer>
-        <DisplayNameField
-          {...form.getFieldProps("displayName")}
-          autoFocus
-          returnKeyType="done"
-          onSubmitEditing={form.submit}
-        />
-        {form.formError ? <InlineError message={form.formError} /> : null}
-      </FormContainer>
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
-    </ScreenLayout>
+    <EditorLayout title="Your name" saveForm={form} hasUnsavedChanges={form.hasUnsavedChanges}>
+      <DisplayNameField
+        {...form.getFieldProps("displayName")}
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={form.submit}
+      />
+    </EditorLayout>
   );
 }

@@ -5,6 +5,7 @@ import { useAccount } from "../../../app/account/useAccount";
 import type { Reauthentication } from "../../../app/account/useReauthentication";
 import { getErrorMessage } from "../../../app/errors/errorMessages";
 import type { Form } from "../../../app/forms/useForm";
+import { useIsOffline } from "../../../app/live/useIsOffline";
 import { CodeField } from "../../components/CodeField";
 import { FieldFrame } from "../../components/FieldFrame";
 import { PasswordField } from "../../components/PasswordField";
@@ -21,6 +22,7 @@ interface ReauthenticationFieldsProps {
 export function ReauthenticationFields({ reauthentication: { method, setMethod }, form }: ReauthenticationFieldsProps) {
   const { email, hasPassword } = useAccount();
   const requestCode = useRequestCode();
+  const isOffline = useIsOffline();
   const codeProps = form.getFieldProps("code");
 
   if (method === "password") {
@@ -49,6 +51,7 @@ export function ReauthenticationFields({ reauthentication: { method, setMethod }
             icon="mail"
             variant="secondary"
             busy={requestCode.isPending}
+            disabled={isOffline}
             onPress={() => requestCode.mutate(email, { onSuccess: () => codeProps.onChangeText("") })}
           />
         </FieldFrame>

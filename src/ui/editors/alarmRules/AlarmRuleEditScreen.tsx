@@ -4,10 +4,8 @@ import { useAlarmRules } from "../../../app/alarmRules/alarmRuleQueries";
 import { getReadOnlyMessage } from "../../../app/alarmRules/alarmRuleTexts";
 import { useDevice } from "../../../app/devices/deviceQueries";
 import { EmptyListMessage } from "../../components/EmptyListMessage";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { ScreenLayout } from "../../components/ScreenLayout";
-import { ScrollContainer } from "../../components/ScrollContainer";
 import type { RootScreenProps } from "../../navigation/routes";
+import { PlaceholderLayout } from "../PlaceholderLayout";
 import { QueryPlaceholder } from "../QueryPlaceholder";
 import { AlarmRuleEditor } from "./AlarmRuleEditor";
 
@@ -41,7 +39,7 @@ export function AlarmRuleEditScreen({ navigation, route }: RootScreenProps<"Alar
       );
     }
     const unsettledQuery = [deviceQuery, rulesQuery].find(({ isSuccess, isFetching }) => !isSuccess || isFetching);
-    if (unsettledQuery) return <QueryPlaceholder query={unsettledQuery} />;
+    if (unsettledQuery) return <QueryPlaceholder query={unsettledQuery} errorTitle="Couldn’t load the rules" />;
     return (
       <EmptyListMessage
         icon="notifications_off"
@@ -53,8 +51,8 @@ export function AlarmRuleEditScreen({ navigation, route }: RootScreenProps<"Alar
   }
 
   return (
-    <ScreenLayout header={<ScreenHeader title={title} subtitle={device?.name} onBack={navigation.goBack} />}>
-      <ScrollContainer>{renderPlaceholder()}</ScrollContainer>
-    </ScreenLayout>
+    <PlaceholderLayout title={title} subtitle={device?.name}>
+      {renderPlaceholder()}
+    </PlaceholderLayout>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useCreateAlarmRule, useDeleteAlarmRule, useUpdateAlarmRule } from "../../../app/alarmRules/alarmRuleQueries";
 import { formatRuleTitle } from "../../../app/alarmRules/alarmRuleTexts";
@@ -14,16 +14,10 @@ import { useForm } from "../../../app/forms/useForm";
 import { useIsOffline } from "../../../app/live/useIsOffline";
 import type { AlarmRule, Channel, Device } from "../../../protocol/api/types";
 import { Banner } from "../../components/Banner";
-import { FormContainer } from "../../components/FormContainer";
-import { HeaderTextButton } from "../../components/HeaderTextButton";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { ScreenLayout } from "../../components/ScreenLayout";
 import { showToast } from "../../components/showToast";
 import { SPACING } from "../../theme/metrics";
-import { ChangesOfflineBanner } from "../ChangesOfflineBanner";
 import { ConfirmedActionRow } from "../ConfirmedActionRow";
-import { SaveErrorBanner } from "../SaveErrorBanner";
-import { UnsavedChangesGuard } from "../UnsavedChangesGuard";
+import { EditorLayout } from "../EditorLayout";
 import { DeadbandSection } from "./DeadbandSection";
 import { RuleConditionFields } from "./RuleConditionFields";
 import { RuleDurationField } from "./RuleDurationField";
@@ -64,51 +58,39 @@ export function AlarmRuleEditor({ title, device, initialChannel, rule }: AlarmRu
     showToast({ title: confirmation, tone: "success" });
   }
 
-  function handleSavePress(): void {
-    // The keyboard can cover a field's error.
-    Keyboard.dismiss();
-    void form.submit();
-  }
-
-  const saveButton = (
-    <HeaderTextButton label="Save" busy={form.isSubmitting} disabled={isOffline} onPress={handleSavePress} />
-  );
+  const isDeleting = deleteRule.isPending || deleteRule.isSuccess;
   return (
-    <ScreenLayout
-      header={<ScreenHeader title={title} subtitle={device.name} onBack={navigation.goBack} actions={saveButton} />}
+    <EditorLayout
+      title={title}
+      subtitle={device.name}
+      saveForm={form}
+      hasUnsavedChanges={form.hasUnsavedChanges && !isDeleting}
     >
-      <SaveErrorBanner message={form.formError} />
-      <FormContainer>
-        <ChangesOfflineBanner />
-        {rule?.enabled === false && (
-          <Banner
-            icon="notifications_off"
-            message="This rule is off. It raises no alarm until you turn it on in Rules."
+      {rule?.enabled === false && (
+        <Banner
+          icon="notifications_off"
+          message="This rule is off. It raises no alarm until you turn it on in Rules."
+        />
+      )}
+      <RuleSummaryCard values={form.values} channel={channel} />
+      <RuleConditionFields form={form} channel={channel} device={device} />
+      <RuleDurationField form={form} name="holdSec" />
+      <RuleDurationField form={form} name="repeatMin" />
+      {hasThreshold(form.values.condition) && <DeadbandSection form={form} channel={channel} />}
+      {rule && (
+        <View style={styles.ruleActions}>
+          {rule.enabled && <RuleShelvingRow rule={rule} disabled={isOffline} />}
+          <ConfirmedActionRow
+            label="Delete rule"
+            title="Delete this rule?"
+            consequence={`Nobody will get the alarm “${formatRuleTitle(rule, initialChannel)}” again. If it’s active, it ends. Past alarms stay on record.`}
+            confirmLabel="Delete"
+            disabled={isOffline}
+            onConfirm={() => deleteRule.mutateAsync(rule).then(() => closeEditor("Rule deleted"))}
           />
-        )}
-        <RuleSummaryCard values={form.values} channel={channel} />
-        <RuleConditionFields form={form} channel={channel} device={device} />
-        <RuleDurationField form={form} name="holdSec" />
-        <RuleDurationField form={form} name="repeatMin" />
-        {hasThreshold(form.values.condition) && <DeadbandSection form={form} channel={channel} />}
-        {rule && (
-          <View style={styles.ruleActions}>
-            {rule.enabled && <RuleShelvingRow rule={rule} disabled={isOffline} />}
-            <ConfirmedActionRow
-              label="Delete rule"
-              title="Delete this rule?"
-              consequence={`Nobody will get the alarm “${formatRuleTitle(rule, initialChannel)}” again. If it’s active, it ends. Past alarms stay on record.`}
-              confirmLabel="Delete"
-              disabled={isOffline}
-              onConfirm={() => deleteRule.mutateAsync(rule).then(() => closeEditor("Rule deleted"))}
-            />
-          </View>
-        )}
-      </FormContainer>
-      <UnsavedChangesGuard
-        hasUnsavedChanges={form.hasUnsavedChanges && !deleteRule.isPending && !deleteRule.isSuccess}
-      />
-    </ScreenLayout>
+        </View>
+      )}
+    </EditorLayout>
   );
 }
 

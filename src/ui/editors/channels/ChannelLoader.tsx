@@ -4,9 +4,7 @@ import type { ReactElement } from "react";
 import { useDevice } from "../../../app/devices/deviceQueries";
 import type { Channel, Device } from "../../../protocol/api/types";
 import { EmptyListMessage } from "../../components/EmptyListMessage";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { ScreenLayout } from "../../components/ScreenLayout";
-import { ScrollContainer } from "../../components/ScrollContainer";
+import { PlaceholderLayout } from "../PlaceholderLayout";
 import { QueryPlaceholder } from "../QueryPlaceholder";
 
 interface ChannelLoaderProps {
@@ -27,19 +25,17 @@ export function ChannelLoader({ deviceId, channelId, title, children }: ChannelL
   // An entry that was just added is missing too, until the refetch completes.
   const isDeleted = deviceQuery.isSuccess && !deviceQuery.isFetching;
   return (
-    <ScreenLayout header={<ScreenHeader title={title} onBack={goBack} />}>
-      <ScrollContainer>
-        {isDeleted ? (
-          <EmptyListMessage
-            icon="settings_remote"
-            title="This remote was deleted"
-            message="History shows who deleted it."
-            action={{ label: "Go back", onPress: goBack }}
-          />
-        ) : (
-          <QueryPlaceholder query={deviceQuery} />
-        )}
-      </ScrollContainer>
-    </ScreenLayout>
+    <PlaceholderLayout title={title}>
+      {isDeleted ? (
+        <EmptyListMessage
+          icon="settings_remote"
+          title="This remote was deleted"
+          message="History shows who deleted it."
+          action={{ label: "Go back", onPress: goBack }}
+        />
+      ) : (
+        <QueryPlaceholder query={deviceQuery} errorTitle="Couldn’t load this device" />
+      )}
+    </PlaceholderLayout>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { formatCount } from "../../../app/format/numbers";
 import { SPACING } from "../../theme/metrics";
 import { ConfirmedActionRow } from "../ConfirmedActionRow";
-import { AffectedRuleList, type ChannelRuleProps } from "./channelRules";
+import { AffectedRuleList, type ChannelRuleProps } from "./AffectedRuleList";
 
 interface IrEntryDeleteRowProps extends ChannelRuleProps {
   readonly disabled: boolean;

@@ -8,13 +8,9 @@ import type { Channel } from "../../../protocol/api/types";
 import { Banner } from "../../components/Banner";
 import { HeaderTextButton } from "../../components/HeaderTextButton";
 import { RaisedButton } from "../../components/RaisedButton";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { ScreenLayout } from "../../components/ScreenLayout";
-import { ScrollContainer } from "../../components/ScrollContainer";
 import { TextLink } from "../../components/TextLink";
 import type { RootScreenProps } from "../../navigation/routes";
-import { ChangesOfflineBanner } from "../ChangesOfflineBanner";
-import { UnsavedChangesGuard } from "../UnsavedChangesGuard";
+import { EditorLayout } from "../EditorLayout";
 import { CapturedCodeForm } from "./CapturedCodeForm";
 import { ChannelLoader } from "./ChannelLoader";
 import { IrCaptureStatus } from "./IrCaptureStatus";
@@ -52,46 +48,39 @@ function IrLearnEditor({ navigation, route, channel }: RootScreenProps<"IrLearn"
   const isComplete = canSwitchBothWays(channel);
   const doneButton = isComplete && status === "idle" && <HeaderTextButton label="Done" onPress={navigation.goBack} />;
   return (
-    <ScreenLayout
-      header={<ScreenHeader title={TITLE} subtitle={channel.name} onBack={navigation.goBack} actions={doneButton} />}
+    <EditorLayout
+      title={TITLE}
+      subtitle={channel.name}
+      headerActions={doneButton}
+      hasUnsavedChanges={status === "captured"}
     >
-      <ScrollContainer>
-        <UnavailabilityBanner availability={availability} />
-        <IrCaptureStatus capture={capture} slot={slot} isComplete={isComplete} />
-        {(status === "idle" || status === "failed") && (
-          <RaisedButton label={status === "idle" ? "Learn" : "Try again"} disabled={!canLearn} onPress={startCapture} />
-        )}
-        {status === "listening" && <RaisedButton label="Cancel" variant="secondary" onPress={discardCapture} />}
-        {status === "captured" ? (
-          <>
-            <CapturedCodeForm channel={channel} payload={capture.payload} initialSlot={slot} onSaved={handleSaved} />
-            <TextLink label="Learn again" disabled={!canLearn} onPress={startCapture} />
-          </>
-        ) : (
-          <IrCodeSection channel={channel} canLearn={canLearn} onLearn={learnSlot} />
-        )}
-      </ScrollContainer>
-      <UnsavedChangesGuard hasUnsavedChanges={status === "captured"} />
-    </ScreenLayout>
+      <DeviceStateBanner availability={availability} />
+      <IrCaptureStatus capture={capture} slot={slot} isComplete={isComplete} />
+      {(status === "idle" || status === "failed") && (
+        <RaisedButton label={status === "idle" ? "Learn" : "Try again"} disabled={!canLearn} onPress={startCapture} />
+      )}
+      {status === "listening" && <RaisedButton label="Cancel" variant="secondary" onPress={discardCapture} />}
+      {status === "captured" ? (
+        <>
+          <CapturedCodeForm channel={channel} payload={capture.payload} initialSlot={slot} onSaved={handleSaved} />
+          <TextLink label="Learn again" disabled={!canLearn} onPress={startCapture} />
+        </>
+      ) : (
+        <IrCodeSection channel={channel} canLearn={canLearn} onLearn={learnSlot} />
+      )}
+    </EditorLayout>
   );
 }
 
-function UnavailabilityBanner({ availability }: { readonly availability: Availability }) {
-  switch (availability) {
-    case "live":
-      return null;
-    case "updating":
-      return <Banner icon="sync" message="Getting the latest state…" />;
-    case "phoneOffline":
-      return <ChangesOfflineBanner />;
-    case "deviceOffline":
-      return (
-        <Banner
-          tone="warning"
-          icon="cloud_off"
-          title="This device is offline"
-          message="It can learn codes once it’s online. Check its power and network."
-        />
-      );
-  }
+function DeviceStateBanner({ availability }: { readonly availability: Availability }) {
+  if (availability === "updating") return <Banner icon="sync" message="Getting the latest state…" />;
+  if (availability !== "deviceOffline") return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud_off"
+      title="This device is offline"
+      message="It can learn codes once it’s online. Check its power and network."
+    />
+  );
 }

@@ -13,14 +13,10 @@ import { normalizeText, validateText } from "../../../app/forms/textInput";
 import { useForm } from "../../../app/forms/useForm";
 import { useIsOffline } from "../../../app/live/useIsOffline";
 import { CodeField } from "../../components/CodeField";
-import { FormContainer } from "../../components/FormContainer";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { ScreenLayout } from "../../components/ScreenLayout";
 import { SubmitButton } from "../../components/SubmitButton";
 import { TextField } from "../../components/TextField";
 import type { RootScreenProps } from "../../navigation/routes";
-import { ChangesOfflineBanner } from "../ChangesOfflineBanner";
-import { UnsavedChangesGuard } from "../UnsavedChangesGuard";
+import { EditorLayout } from "../EditorLayout";
 import { ModuleLabelCard } from "./ModuleLabelCard";
 
 export function AddDeviceScreen({ navigation }: RootScreenProps<"AddDevice">) {
@@ -44,45 +40,41 @@ export function AddDeviceScreen({ navigation }: RootScreenProps<"AddDevice">) {
   });
 
   return (
-    <ScreenLayout header={<ScreenHeader title="Add device" subtitle="Step 1 of 2" onBack={navigation.goBack} />}>
-      <FormContainer>
-        <ChangesOfflineBanner />
-        <ModuleLabelCard />
-        <TextField
-          {...form.getFieldProps("serial")}
-          label="Serial"
-          suffix={`${normalizeSerial(form.values.serial).length}/${SERIAL_LENGTH}`}
-          keyboardType="ascii-capable"
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          spellCheck={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => pairingCodeRef.current?.focus()}
-          style={styles.serial}
-        />
-        <CodeField
-          {...form.getFieldProps("pairingCode")}
-          ref={pairingCodeRef}
-          label="Pairing code"
-          autoComplete="off"
-          onComplete={() => nameRef.current?.focus()}
-        />
-        <TextField
-          {...form.getFieldProps("name")}
-          ref={nameRef}
-          label="Name"
-          hint="Optional. Alarms show this name."
-          placeholder="Cold room 2"
-          autoComplete="off"
-          returnKeyType="done"
-          onSubmitEditing={form.submit}
-        />
-        <SubmitButton form={form} label="Add device" disabled={isOffline} />
-      </FormContainer>
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
-    </ScreenLayout>
+    <EditorLayout title="Add device" subtitle="Step 1 of 2" hasUnsavedChanges={form.hasUnsavedChanges}>
+      <ModuleLabelCard />
+      <TextField
+        {...form.getFieldProps("serial")}
+        label="Serial"
+        suffix={`${normalizeSerial(form.values.serial).length}/${SERIAL_LENGTH}`}
+        keyboardType="ascii-capable"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => pairingCodeRef.current?.focus()}
+        style={styles.serial}
+      />
+      <CodeField
+        {...form.getFieldProps("pairingCode")}
+        ref={pairingCodeRef}
+        label="Pairing code"
+        autoComplete="off"
+        onComplete={() => nameRef.current?.focus()}
+      />
+      <TextField
+        {...form.getFieldProps("name")}
+        ref={nameRef}
+        label="Name"
+        hint="Optional. Alarms show this name."
+        placeholder="Cold room 2"
+        autoComplete="off"
+        returnKeyType="done"
+        onSubmitEditing={form.submit}
+      />
+      <SubmitButton form={form} label="Add device" disabled={isOffline} />
+    </EditorLayout>
   );
 }
 

@@ -1,11 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { useDevice } from "../../../app/devices/deviceQueries";
 import type { Device } from "../../../protocol/api/types";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { ScreenLayout } from "../../components/ScreenLayout";
-import { ScrollContainer } from "../../components/ScrollContainer";
+import { PlaceholderLayout } from "../PlaceholderLayout";
 import { QueryPlaceholder } from "../QueryPlaceholder";
 
 interface DeviceLoaderProps {
@@ -16,14 +13,11 @@ interface DeviceLoaderProps {
 }
 
 export function DeviceLoader({ deviceId, title, children }: DeviceLoaderProps) {
-  const navigation = useNavigation();
   const deviceQuery = useDevice(deviceId);
   if (deviceQuery.data) return children(deviceQuery.data);
   return (
-    <ScreenLayout header={<ScreenHeader title={title} onBack={navigation.goBack} />}>
-      <ScrollContainer>
-        <QueryPlaceholder query={deviceQuery} errorTitle="Couldn’t load this device" />
-      </ScrollContainer>
-    </ScreenLayout>
+    <PlaceholderLayout title={title}>
+      <QueryPlaceholder query={deviceQuery} errorTitle="Couldn’t load this device" />
+    </PlaceholderLayout>
   );
 }

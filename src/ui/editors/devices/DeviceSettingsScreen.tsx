@@ -8,18 +8,14 @@ import { useForm } from "../../../app/forms/useForm";
 import { useIsOffline } from "../../../app/live/useIsOffline";
 import type { Device } from "../../../protocol/api/types";
 import { Banner } from "../../components/Banner";
-import { FormContainer } from "../../components/FormContainer";
-import { HeaderTextButton } from "../../components/HeaderTextButton";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { ScreenLayout } from "../../components/ScreenLayout";
 import { showToast } from "../../components/showToast";
 import { TextField } from "../../components/TextField";
 import type { RootScreenProps } from "../../navigation/routes";
 import { SPACING } from "../../theme/metrics";
-import { ChangesOfflineBanner } from "../ChangesOfflineBanner";
 import { ConfirmedActionRow } from "../ConfirmedActionRow";
-import { UnsavedChangesGuard } from "../UnsavedChangesGuard";
-import { DeviceAboutSection, DeviceConnectionSection } from "./DeviceDetails";
+import { EditorLayout } from "../EditorLayout";
+import { DeviceAboutSection } from "./DeviceAboutSection";
+import { DeviceConnectionSection } from "./DeviceConnectionSection";
 import { DeviceLoader } from "./DeviceLoader";
 
 const TITLE = "Device settings";
@@ -47,9 +43,6 @@ function DeviceSettingsEditor({ navigation, device }: ScreenProps & { readonly d
   const isOffline = useIsOffline();
   const isOwner = device.role === "owner";
   const { successMessage, ...removalTexts } = getRemovalTexts(device);
-  const saveButton = isOwner && (
-    <HeaderTextButton label="Save" disabled={isOffline} busy={form.isSubmitting} onPress={form.submit} />
-  );
 
   function handleRemoval(): void {
     navigation.popToTop();
@@ -57,40 +50,39 @@ function DeviceSettingsEditor({ navigation, device }: ScreenProps & { readonly d
   }
 
   return (
-    <ScreenLayout
-      header={<ScreenHeader title={TITLE} subtitle={device.name} onBack={navigation.goBack} actions={saveButton} />}
+    <EditorLayout
+      title={TITLE}
+      subtitle={device.name}
+      saveForm={isOwner ? form : undefined}
+      hasUnsavedChanges={isOwner && form.hasUnsavedChanges && !removeDevice.isPending}
     >
-      <FormContainer>
-        <ChangesOfflineBanner />
-        {isOwner ? (
-          <TextField
-            {...form.getFieldProps("name")}
-            label="Name"
-            error={form.fieldErrors.name ?? form.formError}
-            characterLimit={MAX_DEVICE_NAME_LENGTH}
-            autoComplete="off"
-            returnKeyType="done"
-            onSubmitEditing={form.submit}
+      {isOwner ? (
+        <TextField
+          {...form.getFieldProps("name")}
+          label="Name"
+
+          characterLimit={MAX_DEVICE_NAME_LENGTH}
+          autoComplete="off"
+          returnKeyType="done"
+          onSubmitEditing={form.submit}
+        />
+      ) : (
+        <Banner icon="lock" message={device.isShared ? TEST_DEVICE_NOTE : OPERATOR_NOTE} />
+      )}
+      <DeviceConnectionSection device={device} />
+      <DeviceAboutSection device={device} />
+      {device.role && (
+        // The key closes an open dialog when the role changes, so that a confirmation to leave never deletes.
+        <View key={device.role} style={styles.removal}>
+          <ConfirmedActionRow
+            {...removalTexts}
+            icon={isOwner ? "delete" : "logout"}
+            disabled={isOffline}
+            onConfirm={() => removeDevice.mutateAsync(undefined, { onSuccess: handleRemoval })}
           />
-        ) : (
-          <Banner icon="lock" message={device.isShared ? TEST_DEVICE_NOTE : OPERATOR_NOTE} />
-        )}
-        <DeviceConnectionSection device={device} />
-        <DeviceAboutSection device={device} />
-        {device.role && (
-          // The key closes an open dialog when the role changes, so that a confirmation to leave never deletes.
-          <View key={device.role} style={styles.removal}>
-            <ConfirmedActionRow
-              {...removalTexts}
-              icon={isOwner ? "delete" : "logout"}
-              disabled={isOffline}
-              onConfirm={() => removeDevice.mutateAsync(undefined, { onSuccess: handleRemoval })}
-            />
-          </View>
-        )}
-      </FormContainer>
-      <UnsavedChangesGuard hasUnsavedChanges={isOwner && form.hasUnsavedChanges && !removeDevice.isPending} />
-    </ScreenLayout>
+        </View>
+      )}
+    </EditorLayout>
   );
 }
 

@@ -8,7 +8,6 @@ import type { Device } from "../../../protocol/api/types";
 import { Banner } from "../../components/Banner";
 import { SkeletonList } from "../../components/SkeletonList";
 import { SubmitButton } from "../../components/SubmitButton";
-import { ChangesOfflineBanner } from "../ChangesOfflineBanner";
 import { SetupModeSteps } from "./SetupModeSteps";
 import { WifiFields } from "./WifiFields";
 import { WifiPendingCard } from "./WifiPendingCard";
@@ -37,7 +36,6 @@ export function WifiFormBody({ device, form, progress }: WifiFormBodyProps) {
   }
   return (
     <>
-      <ChangesOfflineBanner />
       {status !== "offline" && !device.online && <SetupModeSteps hasConnected={device.lastSeen !== null} />}
       <WifiFields form={form} canSend={canControl} />
       {progress && (

@@ -1,12 +1,9 @@
 import { useWifiForm } from "../../../app/deviceSetup/useWifiForm";
 import type { Device } from "../../../protocol/api/types";
 import { EmptyListMessage } from "../../components/EmptyListMessage";
-import { FormContainer } from "../../components/FormContainer";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { ScreenLayout } from "../../components/ScreenLayout";
 import { TextLink } from "../../components/TextLink";
 import type { RootScreenProps } from "../../navigation/routes";
-import { UnsavedChangesGuard } from "../UnsavedChangesGuard";
+import { EditorLayout } from "../EditorLayout";
 import { DeviceLoader } from "./DeviceLoader";
 import { WifiFormBody } from "./WifiFormBody";
 
@@ -30,24 +27,25 @@ function WifiSetupEditor({ navigation, route, device }: RootScreenProps<"WifiSet
   };
 
   return (
-    <ScreenLayout header={<ScreenHeader title={TITLE} subtitle={subtitle} onBack={navigation.goBack} />}>
-      <FormContainer>
-        {progress?.status === "done" ? (
-          <EmptyListMessage
-            icon="check_circle"
-            iconTone="success"
-            title="The module is set up"
-            message={`${device.name} now connects through ${progress.command.ssid ?? "its mobile modem"}.`}
-            action={dashboardAction}
-          />
-        ) : (
-          <>
-            <WifiFormBody device={device} form={form} progress={progress} />
-            <TextLink {...dashboardAction} />
-          </>
-        )}
-      </FormContainer>
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges && progress?.status !== "done"} />
-    </ScreenLayout>
+    <EditorLayout
+      title={TITLE}
+      subtitle={subtitle}
+      hasUnsavedChanges={form.hasUnsavedChanges && progress?.status !== "done"}
+    >
+      {progress?.status === "done" ? (
+        <EmptyListMessage
+          icon="check_circle"
+          iconTone="success"
+          title="The module is set up"
+          message={`${device.name} now connects through ${progress.command.ssid ?? "its mobile modem"}.`}
+          action={dashboardAction}
+        />
+      ) : (
+        <>
+          <WifiFormBody device={device} form={form} progress={progress} />
+          <TextLink {...dashboardAction} />
+        </>
+      )}
+    </EditorLayout>
   );
 }

@@ -6,12 +6,12 @@ import { getCreationErrors } from "../../../app/exports/exportMessages";
 import { type ExportPeriod, resolveDateRange } from "../../../app/exports/exportPeriods";
 import { type ExportJob, useCreateExport } from "../../../app/exports/exportQueries";
 import { useIsOffline } from "../../../app/live/useIsOffline";
-import { Banner } from "../../components/Banner";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { ScreenLayout } from "../../components/ScreenLayout";
 import { ScrollContainer } from "../../components/ScrollContainer";
 import { SubmitButton } from "../../components/SubmitButton";
 import type { RootScreenProps } from "../../navigation/routes";
+import { ChangesOfflineBanner } from "../ChangesOfflineBanner";
 import { ExportJobCard } from "./ExportJobCard";
 import { ExportKindField } from "./ExportKindField";
 import { ExportPeriodField } from "./ExportPeriodField";
@@ -43,9 +43,7 @@ export function ExportScreen({ navigation, route }: RootScreenProps<"Export">) {
   return (
     <ScreenLayout header={<ScreenHeader title="Export records" subtitle={deviceName} onBack={navigation.goBack} />}>
       <ScrollContainer ref={scrollRef} onContentSizeChange={() => createdJob && scrollRef.current?.scrollToEnd()}>
-        {isOffline && (
-          <Banner tone="warning" icon="wifi_off" title="No connection" message="You can export once you’re online." />
-        )}
+        <ChangesOfflineBanner message="You can export once you’re back online." />
         <ExportKindField value={values.kind} onChange={(kind) => updateValues({ kind })} />
         <ExportPeriodField value={values.period} error={periodError} onChange={(period) => updateValues({ period })} />
         {createdJob ? (

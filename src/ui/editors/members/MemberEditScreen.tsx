@@ -7,15 +7,12 @@ import { ROLE_LABELS, useMembers, useRemoveMember } from "../../../app/members/m
 import type { Member } from "../../../protocol/api/types";
 import { ChoiceChips, type ChoiceOption } from "../../components/ChoiceChips";
 import { EmptyListMessage } from "../../components/EmptyListMessage";
-import { FormContainer } from "../../components/FormContainer";
 import { ListGroup } from "../../components/ListGroup";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { ScreenLayout } from "../../components/ScreenLayout";
 import { Subtitle } from "../../components/Subtitle";
 import type { RootScreenProps } from "../../navigation/routes";
 import { SPACING } from "../../theme/metrics";
-import { ChangesOfflineBanner } from "../ChangesOfflineBanner";
 import { ConfirmedActionRow } from "../ConfirmedActionRow";
+import { EditorLayout } from "../EditorLayout";
 import { MemberRow } from "./MemberRow";
 import { OwnershipTransferForm } from "./OwnershipTransferForm";
 
@@ -37,24 +34,22 @@ export function MemberEditScreen({ navigation, route }: RootScreenProps<"MemberE
   const member = useMembers(deviceId).data?.find((item) => item.userId === userId) ?? removeMember.variables;
 
   return (
-    <ScreenLayout header={<ScreenHeader title="Member" subtitle={deviceName} onBack={navigation.goBack} />}>
-      <FormContainer>
-        {member ? (
-          <MemberEditor
-            deviceId={deviceId}
-            member={member}
-            onRemove={() => removeMember.mutateAsync(member, { onSuccess: () => navigation.goBack() })}
-          />
-        ) : (
-          <EmptyListMessage
-            icon="person_remove"
-            title="No longer a member"
-            message="This person has left the device."
-            action={{ label: "Go back", onPress: navigation.goBack }}
-          />
-        )}
-      </FormContainer>
-    </ScreenLayout>
+    <EditorLayout title="Member" subtitle={deviceName}>
+      {member ? (
+        <MemberEditor
+          deviceId={deviceId}
+          member={member}
+          onRemove={() => removeMember.mutateAsync(member, { onSuccess: () => navigation.goBack() })}
+        />
+      ) : (
+        <EmptyListMessage
+          icon="person_remove"
+          title="No longer a member"
+          message="This person has left the device."
+          action={{ label: "Go back", onPress: navigation.goBack }}
+        />
+      )}
+    </EditorLayout>
   );
 }
 
@@ -69,7 +64,6 @@ function MemberEditor({ deviceId, member, onRemove }: MemberEditorProps) {
   const isOffline = useIsOffline();
   return (
     <>
-      <ChangesOfflineBanner />
       <ListGroup>
         <MemberRow member={member} />
       </ListGroup>

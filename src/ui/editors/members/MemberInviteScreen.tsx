@@ -4,17 +4,13 @@ import { useForm } from "../../../app/forms/useForm";
 import { useIsOffline } from "../../../app/live/useIsOffline";
 import { useCreateInvitation } from "../../../app/members/invitationQueries";
 import { EmailField } from "../../components/EmailField";
-import { FormContainer } from "../../components/FormContainer";
 import { ListGroup } from "../../components/ListGroup";
 import { ListRow } from "../../components/ListRow";
-import { ScreenHeader } from "../../components/ScreenHeader";
-import { ScreenLayout } from "../../components/ScreenLayout";
 import { SectionHeader } from "../../components/SectionHeader";
 import { showToast } from "../../components/showToast";
 import { SubmitButton } from "../../components/SubmitButton";
 import type { RootScreenProps } from "../../navigation/routes";
-import { ChangesOfflineBanner } from "../ChangesOfflineBanner";
-import { UnsavedChangesGuard } from "../UnsavedChangesGuard";
+import { EditorLayout } from "../EditorLayout";
 
 export function MemberInviteScreen({ navigation, route }: RootScreenProps<"MemberInvite">) {
   const { deviceId } = route.params;
@@ -34,26 +30,22 @@ export function MemberInviteScreen({ navigation, route }: RootScreenProps<"Membe
   }
 
   return (
-    <ScreenLayout header={<ScreenHeader title="Invite a member" subtitle={deviceName} onBack={navigation.goBack} />}>
-      <FormContainer>
-        <ChangesOfflineBanner />
-        <EmailField
-          {...form.getFieldProps("email")}
-          hint="They sign in with this address and accept within 7 days."
-          autoComplete="off"
-          autoFocus
-          returnKeyType="send"
-          onSubmitEditing={form.submit}
-        />
-        <SubmitButton form={form} label="Send invitation" disabled={isOffline} />
-        <SectionHeader title="They join as an operator" />
-        <ListGroup>
-          <ListRow icon="check_circle" iconTone="success" title="Watches and switches equipment" />
-          <ListRow icon="check_circle" iconTone="success" title="Gets and acknowledges alarms" />
-          <ListRow icon="block" title="Can’t edit Wi-Fi, rules or members" />
-        </ListGroup>
-      </FormContainer>
-      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
-    </ScreenLayout>
+    <EditorLayout title="Invite a member" subtitle={deviceName} hasUnsavedChanges={form.hasUnsavedChanges}>
+      <EmailField
+        {...form.getFieldProps("email")}
+        hint="They sign in with this address and accept within 7 days."
+        autoComplete="off"
+        autoFocus
+        returnKeyType="send"
+        onSubmitEditing={form.submit}
+      />
+      <SubmitButton form={form} label="Send invitation" disabled={isOffline} />
+      <SectionHeader title="They join as an operator" />
+      <ListGroup>
+        <ListRow icon="check_circle" iconTone="success" title="Watches and switches equipment" />
+        <ListRow icon="check_circle" iconTone="success" title="Gets and acknowledges alarms" />
+        <ListRow icon="block" title="Can’t edit Wi-Fi, rules or members" />
+      </ListGroup>
+    </EditorLayout>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { useAlarmRules } from "../../../app/alarmRules/alarmRuleQueries";
 import { getReadOnlyMessage } from "../../../app/alarmRules/alarmRuleTexts";
-import { MAX_RULE_COUNT } from "../../../app/alarmRules/ruleFormValues";
+import { isRuleLimitReached, MAX_RULE_COUNT } from "../../../app/alarmRules/ruleFormValues";
 import { useDeviceActiveAlarms } from "../../../app/alarms/useDeviceActiveAlarms";
 import { useDevice } from "../../../app/devices/deviceQueries";
 import { useIsOffline } from "../../../app/live/useIsOffline";
@@ -34,13 +34,13 @@ export function AlarmRuleListScreen({ deviceId }: Pick<DeviceTabProps<"Rules">, 
   if (!device || !rules) {
     return (
       <ScrollContainer>
-        <QueryPlaceholder query={rules ? deviceQuery : rulesQuery} />
+        <QueryPlaceholder query={rules ? deviceQuery : rulesQuery} errorTitle="Couldn’t load the rules" />
       </ScrollContainer>
     );
   }
 
   const canEdit = device.role === "owner";
-  const isFull = rules.length >= MAX_RULE_COUNT;
+  const isFull = isRuleLimitReached(rules);
   const addAction = {
     label: "Add rule",
     icon: "add",

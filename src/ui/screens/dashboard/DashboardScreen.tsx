@@ -1,12 +1,11 @@
 import { getAvailability } from "../../../app/dashboard/availability";
 import { useDevice } from "../../../app/devices/deviceQueries";
-import { getErrorMessage } from "../../../app/errors/errorMessages";
 import { useDeviceConnection } from "../../../app/live/useConnection";
 import { useDeviceSparklines } from "../../../app/trends/sparklineQueries";
 import { Banner } from "../../components/Banner";
-import { ErrorMessage } from "../../components/ErrorMessage";
 import { ScrollContainer } from "../../components/ScrollContainer";
 import { SectionHeader } from "../../components/SectionHeader";
+import { QueryPlaceholder } from "../../editors/QueryPlaceholder";
 import type { DeviceTabProps } from "../../navigation/routes";
 import { ActiveAlarmBanner } from "./ActiveAlarmBanner";
 import { AnalogOutputGroup, TileGroup } from "./channelGroups";
@@ -21,20 +20,12 @@ export function DashboardScreen({ deviceId }: Pick<DeviceTabProps<"Dashboard">, 
   const deviceQuery = useDevice(deviceId);
   const sparklineQuery = useDeviceSparklines(deviceId);
   const connection = useDeviceConnection(deviceId);
-  const { data: device, error, refetch } = deviceQuery;
+  const { data: device, refetch } = deviceQuery;
 
   if (!device) {
     return (
       <ScrollContainer>
-        {error ? (
-          <ErrorMessage
-            title="Couldn’t load this device"
-            message={getErrorMessage(error)}
-            onRetry={() => void refetch()}
-          />
-        ) : (
-          <DashboardSkeleton />
-        )}
+        <QueryPlaceholder query={deviceQuery} errorTitle="Couldn’t load this device" skeleton={<DashboardSkeleton />} />
       </ScrollContainer>
     );
   }

@@ -7,7 +7,6 @@ import {
   MIN_SEARCHABLE_DEVICE_COUNT,
 } from "../../../app/devices/deviceList";
 import { useDevices } from "../../../app/devices/deviceQueries";
-import { getErrorMessage } from "../../../app/errors/errorMessages";
 import { useIsFresh } from "../../../app/live/useConnection";
 import { queryKeys } from "../../../app/query/queryKeys";
 import { refreshQueries } from "../../../app/query/refreshQueries";
@@ -15,10 +14,10 @@ import { useServices } from "../../../app/services/ServicesProvider";
 import { useCurrentTime } from "../../../app/time/useCurrentTime";
 import { useTemperatureSparklines } from "../../../app/trends/sparklineQueries";
 import { EmptyListMessage } from "../../components/EmptyListMessage";
-import { ErrorMessage } from "../../components/ErrorMessage";
 import { SectionHeader } from "../../components/SectionHeader";
 import { SkeletonList } from "../../components/SkeletonList";
 import { StableList } from "../../components/StableList";
+import { QueryPlaceholder } from "../../editors/QueryPlaceholder";
 import type { HomeTabProps } from "../../navigation/routes";
 import { ReceivedInvitationsSection } from "../members/ReceivedInvitationsSection";
 import { NotificationPermissionBanner } from "../NotificationPermissionBanner";
@@ -37,7 +36,7 @@ export function DeviceListScreen({ navigation }: HomeTabProps<"Devices">) {
   const isFresh = useIsFresh(devicesQuery);
   const now = useCurrentTime();
   const [searchText, setSearchText] = useState("");
-  const { data: devices, error, refetch } = devicesQuery;
+  const devices = devicesQuery.data;
   const items = useMemo(() => buildDeviceListItems(devices ?? [], searchText), [devices, searchText]);
   const openDevice = useCallback((deviceId: string) => navigation.navigate("Device", { deviceId }), [navigation]);
   const deviceCount = countMemberDevices(devices);
@@ -51,14 +50,8 @@ export function DeviceListScreen({ navigation }: HomeTabProps<"Devices">) {
 
   function renderFooter() {
     if (!devices) {
-      if (!error) return <SkeletonList variant="cards" label="Loading devices" />;
-      return (
-        <ErrorMessage
-          title="Couldn’t load your devices"
-          message={getErrorMessage(error)}
-          onRetry={() => void refetch()}
-        />
-      );
+      const skeleton = <SkeletonList variant="cards" label="Loading devices" />;
+      return <QueryPlaceholder query={devicesQuery} errorTitle="Couldn’t load your devices" skeleton={skeleton} />;
     }
     if (deviceCount === 0) {
       return (

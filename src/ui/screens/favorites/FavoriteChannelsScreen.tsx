@@ -1,12 +1,11 @@
 import { useDeviceQueries } from "../../../app/devices/deviceQueries";
-import { getErrorMessage } from "../../../app/errors/errorMessages";
 import { listDeviceIds } from "../../../app/favorites/favoriteLists";
 import { useFavoriteChannels } from "../../../app/favorites/favoriteQueries";
 import { useFavoriteSparklines } from "../../../app/trends/sparklineQueries";
 import { EmptyListMessage } from "../../components/EmptyListMessage";
-import { ErrorMessage } from "../../components/ErrorMessage";
 import { ScrollContainer } from "../../components/ScrollContainer";
 import { SkeletonList } from "../../components/SkeletonList";
+import { QueryPlaceholder } from "../../editors/QueryPlaceholder";
 import type { HomeTabProps } from "../../navigation/routes";
 import { ControlsOfflineBanner } from "../dashboard/ControlsOfflineBanner";
 import { FavoriteDeviceSection } from "./FavoriteDeviceSection";
@@ -15,7 +14,7 @@ import { useShownFavorites } from "./useShownFavorites";
 export function FavoriteChannelsScreen({ navigation }: HomeTabProps<"Favorites">) {
   const favoritesQuery = useFavoriteChannels();
   const sparklineQuery = useFavoriteSparklines();
-  const { data, dataUpdatedAt, error, refetch } = favoritesQuery;
+  const { data, dataUpdatedAt } = favoritesQuery;
   const favorites = useShownFavorites(data);
   const deviceIds = listDeviceIds(favorites);
   const deviceQueries = useDeviceQueries(deviceIds);
@@ -23,15 +22,11 @@ export function FavoriteChannelsScreen({ navigation }: HomeTabProps<"Favorites">
   if (!data) {
     return (
       <ScrollContainer>
-        {error ? (
-          <ErrorMessage
-            title="Couldn’t load your favorites"
-            message={getErrorMessage(error)}
-            onRetry={() => void refetch()}
-          />
-        ) : (
-          <SkeletonList variant="cards" count={3} />
-        )}
+        <QueryPlaceholder
+          query={favoritesQuery}
+          errorTitle="Couldn’t load your favorites"
+          skeleton={<SkeletonList variant="cards" count={3} />}
+        />
       </ScrollContainer>
     );
   }

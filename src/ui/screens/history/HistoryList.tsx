@@ -3,7 +3,6 @@ import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { getErrorMessage } from "../../../app/errors/errorMessages";
 import { formatDay } from "../../../app/format/times";
 import { groupEntriesByDay, type HistoryListItem } from "../../../app/history/historyListItems";
 import { type HistoryFilter, useHistory } from "../../../app/history/useHistory";
@@ -11,13 +10,13 @@ import { useNextPageRequest } from "../../../app/query/useNextPageRequest";
 import { useCurrentUser } from "../../../app/session/useCurrentUser";
 import { useCurrentTime } from "../../../app/time/useCurrentTime";
 import { EmptyListMessage } from "../../components/EmptyListMessage";
-import { ErrorMessage } from "../../components/ErrorMessage";
 import { ListGroupItem } from "../../components/ListGroupItem";
 import { ScrollContainer } from "../../components/ScrollContainer";
 import { SectionHeader } from "../../components/SectionHeader";
 import { SkeletonList } from "../../components/SkeletonList";
 import { useContentPadding } from "../../components/useContentPadding";
 import { useRefreshControl } from "../../components/useRefreshControl";
+import { QueryPlaceholder } from "../../editors/QueryPlaceholder";
 import { SPACING } from "../../theme/metrics";
 import { NextPageFooter } from "../NextPageFooter";
 import { StaleDataBanner } from "../StaleDataBanner";
@@ -40,7 +39,7 @@ export function HistoryList({ deviceId, filter, onClearFilter }: HistoryListProp
   const [isNearTop, setIsNearTop] = useState(true);
   const query = useHistory(deviceId, filter, isFocused && isNearTop);
   const requestNextPage = useNextPageRequest(query);
-  const { data, error, refetch } = query;
+  const { data, refetch } = query;
   const items = useMemo(() => groupEntriesByDay(data?.pages.flatMap((page) => page.items) ?? []), [data]);
   const currentUserId = useCurrentUser().id;
   const now = useCurrentTime();
@@ -58,10 +57,8 @@ export function HistoryList({ deviceId, filter, onClearFilter }: HistoryListProp
 
   function renderPlaceholder() {
     if (data) return <EmptyHistoryMessage filter={filter} onClearFilter={onClearFilter} />;
-    if (!error) return <SkeletonList count={7} label="Loading History" />;
-    return (
-      <ErrorMessage title="Couldn’t load History" message={getErrorMessage(error)} onRetry={() => void refetch()} />
-    );
+    const skeleton = <SkeletonList count={7} label="Loading History" />;
+    return <QueryPlaceholder query={query} errorTitle="Couldn’t load History" skeleton={skeleton} />;
   }
 
   if (items.length === 0) {

@@ -16,7 +16,7 @@ export function TrendsScreen({ deviceId, navigation, route }: DeviceTabProps<"Tr
   if (!device || !channel) {
     return (
       <ScrollContainer>
-        <QueryPlaceholder query={deviceQuery} />
+        <QueryPlaceholder query={deviceQuery} errorTitle="Couldn’t load this device" />
       </ScrollContainer>
     );
   }

@@ -76,7 +76,7 @@ export const scenes: Scene[] = [
   },
   { name: "rule-editor-saved", arrange: (appPage) => openRuleEditor(appPage, /^Temperature above 8 °C,/) },
   { name: "rule-editor-paused", arrange: (appPage) => openRuleEditor(appPage, /^Temperature below/) },
-  { name: "rule-editor-pause", arrange: (appPage) => openRuleEditor(appPage, /: On, For 30 min/, "Pause rule") },
+  { name: "rule-editor-pause", arrange: (appPage) => openRuleEditor(appPage, / is On, For 30 min/, "Pause rule") },
   { name: "rule-editor-channels", arrange: (appPage) => openRuleEditor(appPage, "Add rule", /^Channel:/) },
   { name: "rule-editor-delete", arrange: (appPage) => openRuleEditor(appPage, /^Temperature below/, "Delete rule") },
   {

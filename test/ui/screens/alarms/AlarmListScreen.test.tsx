@@ -72,7 +72,7 @@ it("opens the trend at the start of the alarm", async () => {
 it("opens History for a past alarm whose channel has no trend", async () => {
   const alarms = [buildAlarm({ ...CLEARED, channel: DOOR, condition: "on", threshold: null })];
   const { navigation } = await renderAlarmScreens("Alarms", { alarms });
-  await pressControl("button", /^Door: Open/);
+  await pressControl("button", /^Door is Open/);
   expect(navigation.getCurrentRoute()?.params).toMatchObject({ screen: "History" });
 });
 

@@ -1,18 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { setStringAsync } from "expo-clipboard";
 
 import { formatConnection } from "../../../app/deviceSetup/wifiMessages";
 import { formatDeviceStatus } from "../../../app/format/deviceStatus";
 import { useDeviceConnection } from "../../../app/live/useConnection";
-import { ROLE_LABELS } from "../../../app/members/memberQueries";
 import { useCurrentTime } from "../../../app/time/useCurrentTime";
 import type { Device } from "../../../protocol/api/types";
 import { Badge } from "../../components/Badge";
 import { ListGroup } from "../../components/ListGroup";
 import { ListRow } from "../../components/ListRow";
 import { SectionHeader } from "../../components/SectionHeader";
-import { showToast } from "../../components/showToast";
-import { TextLink } from "../../components/TextLink";
 import type { RootNavigation } from "../../navigation/routes";
 
 export function DeviceConnectionSection({ device }: { readonly device: Device }) {
@@ -52,27 +48,4 @@ function StatusRow({ device }: { readonly device: Device }) {
   }
   if (device.online) return <ListRow icon="cloud_done" iconTone="success" title="Status" subtitle="Online" />;
   return <ListRow icon="cloud_off" iconTone="warning" title="Status" subtitle={formatDeviceStatus(device, now)} />;
-}
-
-export function DeviceAboutSection({ device: { serial, firmware, role } }: { readonly device: Device }) {
-  async function copySerial(): Promise<void> {
-    await setStringAsync(serial);
-    showToast({ title: "Serial copied", tone: "success" });
-  }
-
-  return (
-    <>
-      <SectionHeader title="About" />
-      <ListGroup>
-        <ListRow
-          icon="tag"
-          title="Serial"
-          subtitle={serial}
-          trailing={<TextLink label="Copy" accessibilityLabel="Copy serial" variant="label" onPress={copySerial} />}
-        />
-        <ListRow icon="memory" title="Firmware" subtitle={firmware} />
-        {role && <ListRow icon="person" title="Your role" subtitle={ROLE_LABELS[role]} />}
-      </ListGroup>
-    </>
-  );
 }
