@@ -35,3 +35,7 @@ export function formatChannelValue(channel: ChannelSummary, value: number | null
 export function formatChannelState(channel: Channel): string {
   return formatChannelValue(channel, channel.state.value);
 }
+
+export function getValueCaption(isLive: boolean): string {
+  return isLive ? "Now" : "Last known";
+}

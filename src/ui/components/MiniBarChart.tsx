@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { useTheme } from "../theme/useTheme";
 
@@ -20,7 +20,10 @@ interface MiniBarChartProps {
   readonly style?: StyleProp<ViewStyle>;
 }
 
-/** Each solid bar spans its interval's minimum to maximum, over a faint column down to the baseline. */
+/**
+ * Each solid bar spans its interval's minimum to maximum, over a faint column down to the baseline. An interval with
+ * no data has a mark on the baseline, so that the first bars of a new device read as the start of a chart.
+ */
 export function MiniBarChart({ bars, height = 24, muted = false, label, style }: MiniBarChartProps) {
   const { colors } = useTheme();
   const values = bars.flatMap((bar) => (bar ? [bar.minimum, bar.maximum] : []));
@@ -48,7 +51,7 @@ export function MiniBarChart({ bars, height = 24, muted = false, label, style }:
     <View accessible role="img" aria-label={label} aria-hidden={!label} style={[styles.chart, { height }, style]}>
       {bars.map((bar, index) => (
         <View key={index} style={styles.interval}>
-          {bar && renderBar(bar)}
+          {bar ? renderBar(bar) : <View style={[styles.bar, styles.emptyMark, { backgroundColor: colors.border }]} />}
         </View>
       ))}
     </View>
@@ -59,5 +62,6 @@ const styles = StyleSheet.create({
   chart: { flexDirection: "row", gap: 2 },
   interval: { flex: 1 },
   bar: { position: "absolute", left: 0, right: 0, borderRadius: 2 },
+  emptyMark: { bottom: 0, height: 2 },
   column: { bottom: 0, opacity: 0.55 },
 });

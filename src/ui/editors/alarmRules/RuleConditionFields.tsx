@@ -8,7 +8,7 @@ import {
   sortRuleChannels,
 } from "../../../app/alarmRules/ruleFormValues";
 import { isThresholdBreached } from "../../../app/alarmRules/ruleSummary";
-import { formatChannelState, isBinaryKind } from "../../../app/format/channelValues";
+import { formatChannelState, getValueCaption, isBinaryKind } from "../../../app/format/channelValues";
 import type { Form } from "../../../app/forms/useForm";
 import { useDeviceConnection } from "../../../app/live/useConnection";
 import type { AlarmRule, Channel, Device } from "../../../protocol/api/types";
@@ -104,5 +104,5 @@ function listConditionOptions({ kind, onText, offText }: Channel): ChoiceOption<
 
 function formatCurrentValue(channel: Channel, isLive: boolean): string {
   const valueText = formatChannelState(channel);
-  return channel.state.value === null ? valueText : `${isLive ? "Now" : "Last known"} ${valueText}`;
+  return channel.state.value === null ? valueText : `${getValueCaption(isLive)} ${valueText}`;
 }

@@ -1,5 +1,10 @@
 import type { ChannelFormValues } from "../../../app/channels/channelFormValues";
-import { formatChannelNumber, formatChannelState, isBinaryKind } from "../../../app/format/channelValues";
+import {
+  formatChannelNumber,
+  formatChannelState,
+  getValueCaption,
+  isBinaryKind,
+} from "../../../app/format/channelValues";
 import type { Channel } from "../../../protocol/api/types";
 import { Card } from "../../components/Card";
 import { Subtitle } from "../../components/Subtitle";
@@ -20,7 +25,7 @@ export function ChannelValueCard({ channel, values, isLive }: ChannelValueCardPr
   const offText = values.offText.trim() || channel.offText;
   return (
     <Card accessible>
-      <Subtitle>{isLive ? "Now" : "Last known"}</Subtitle>
+      <Subtitle>{getValueCaption(isLive)}</Subtitle>
       {value === null || isBinaryKind(channel.kind) ? (
         <ValueWithUnit value={formatChannelState({ ...channel, onText, offText })} tone={tone} />
       ) : (

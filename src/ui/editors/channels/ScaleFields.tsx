@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { MAX_UNIT_LENGTH } from "../../../app/channels/channelFormValues";
 import { formatScaledPreview, getSignalFraction } from "../../../app/channels/channelPreviews";
 import type { ChannelForm } from "../../../app/channels/useChannelForm";
-import { NO_READING_TEXT } from "../../../app/format/channelValues";
+import { getValueCaption, NO_READING_TEXT } from "../../../app/format/channelValues";
 import { Banner } from "../../components/Banner";
 import { Card } from "../../components/Card";
 import { NumberField } from "../../components/NumberField";
@@ -49,7 +49,7 @@ function ScalePreview({ form: { values }, rawValue, isLive }: ScalePreviewProps)
   return (
     <Card style={styles.preview}>
       <View accessible>
-        <Subtitle>{`${isLive ? "Now" : "Last known"}, with this scale`}</Subtitle>
+        <Subtitle>{`${getValueCaption(isLive)}, with this scale`}</Subtitle>
         {numberText === null ? (
           <ValueWithUnit value={rawValue === null ? NO_READING_TEXT : "No preview"} tone="secondary" />
         ) : (

@@ -16,6 +16,7 @@ import { ToggleSwitch } from "../../components/ToggleSwitch";
 import { CHANNEL_ICONS } from "../../editors/alarmRules/channelIcons";
 import type { RootNavigation } from "../../navigation/routes";
 import { SPACING } from "../../theme/metrics";
+import { joinLabelParts } from "../joinLabelParts";
 
 interface AlarmRuleRowProps {
   readonly rule: AlarmRule;
@@ -72,9 +73,7 @@ export const AlarmRuleRow = memo(function AlarmRuleRow({ rule, channel, inAlarm,
     <>
       <ListRow
         {...(canEdit ? ownerProps : readOnlyProps)}
-        aria-label={[title, inAlarm && "in alarm", timing, rule.shelvedUntil ? "Paused" : stateText]
-          .filter(Boolean)
-          .join(", ")}
+        aria-label={joinLabelParts([title, inAlarm && "in alarm", timing, rule.shelvedUntil ? "Paused" : stateText])}
         icon={inAlarm ? "warning" : CHANNEL_ICONS[channel.kind]}
         iconTone={inAlarm ? "danger" : "secondary"}
         title={attachUnits(title)}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { formatPeakValue } from "../../../app/alarms/alarmTexts";
 import { useDevice } from "../../../app/devices/deviceQueries";
-import { formatChannelState } from "../../../app/format/channelValues";
+import { formatChannelState, getValueCaption } from "../../../app/format/channelValues";
 import { useDeviceConnection } from "../../../app/live/useConnection";
 import type { Alarm } from "../../../protocol/api/types";
 import { LabeledValue } from "../../components/LabeledValue";
@@ -15,7 +15,7 @@ export function AlarmValues({ alarm }: { readonly alarm: Alarm }) {
   return (
     <View style={styles.values}>
       <LabeledValue
-        label={isLive || !channel ? "Now" : "Last reading"}
+        label={getValueCaption(isLive || !channel)}
         value={channel ? formatChannelState(channel) : "–"}
         tone={isLive ? "default" : "secondary"}
       />

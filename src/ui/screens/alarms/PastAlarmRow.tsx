@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { formatAcknowledgement, formatAlarmOutcome, formatAlarmSubtitle } from "../../../app/alarms/alarmTexts";
 import { formatAlarmTitle } from "../../../app/alarms/alarmTitles";
@@ -7,6 +7,8 @@ import { attachUnits } from "../../../app/format/attachUnits";
 import { ListRow } from "../../components/ListRow";
 import { Subtitle } from "../../components/Subtitle";
 import { SPACING } from "../../theme/metrics";
+import { joinLabelParts } from "../joinLabelParts";
+import { useIsNarrowerThan } from "../useIsNarrowerThan";
 import { AcknowledgeButton } from "./AcknowledgeButton";
 import type { AlarmItemProps } from "./ActiveAlarmCard";
 import { AlarmNote } from "./AlarmNote";
@@ -17,8 +19,7 @@ const MIN_SIDE_BY_SIDE_WIDTH = 360;
 
 export const PastAlarmRow = memo(function PastAlarmRow({ alarm, now }: AlarmItemProps) {
   const openProps = useOpenAlarm(alarm);
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  const isStacked = useIsNarrowerThan(MIN_SIDE_BY_SIDE_WIDTH);
   const title = formatAlarmTitle(alarm);
   // The first line has the alarm's date, so the acknowledgement repeats it only if it differs.
   const acknowledgement = formatAcknowledgement(alarm, alarm.startedAt);
@@ -29,7 +30,7 @@ export const PastAlarmRow = memo(function PastAlarmRow({ alarm, now }: AlarmItem
     <>
       <ListRow
         {...openProps}
-        aria-label={[title, ...lines, alarm.note].filter(Boolean).join(", ")}
+        aria-label={joinLabelParts([title, ...lines, alarm.note])}
         icon={acknowledgement ? "check_circle" : "error"}
         iconTone={acknowledgement ? "secondary" : "warning"}
         title={attachUnits(title)}

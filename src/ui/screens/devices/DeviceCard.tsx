@@ -20,6 +20,7 @@ import { ThemedText } from "../../components/ThemedText";
 import { ValueWithUnit } from "../../components/ValueWithUnit";
 import { SPACING } from "../../theme/metrics";
 import { useIsLargeText } from "../../theme/useIsLargeText";
+import { joinLabelParts } from "../joinLabelParts";
 
 const NEVER_CONNECTED_HINT = "Power the module and set up its connection to see readings.";
 // A single bar shows no trend.
@@ -45,9 +46,7 @@ export const DeviceCard = memo(function DeviceCard({ device, isFresh, now, bars,
 
   return (
     <Card
-      aria-label={[device.name, alarmText, status, ...(spokenDetails ?? [NEVER_CONNECTED_HINT])]
-        .filter(Boolean)
-        .join(", ")}
+      aria-label={joinLabelParts([device.name, alarmText, status, ...(spokenDetails ?? [NEVER_CONNECTED_HINT])])}
       onPress={() => onOpen(device.id)}
       style={styles.card}
     >

@@ -26,7 +26,7 @@ export function CurrentValueReadout({ channel, lastSeen, hasBars, now }: Current
   const isLive = useDeviceConnection(channel.deviceId).canControl;
   const { value, inAlarm } = channel.state;
   const liveCaption = inAlarm ? "Now · in alarm" : "Now";
-  const staleCaption = lastSeen === null ? "Never connected" : `Last reading ${formatDateTime(lastSeen, now)}`;
+  const staleCaption = lastSeen === null ? "Never connected" : `Last known · ${formatDateTime(lastSeen, now)}`;
   const liveTone = inAlarm ? "danger" : "default";
   return (
     <Readout

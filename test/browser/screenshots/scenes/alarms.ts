@@ -63,7 +63,7 @@ export const scenes: Scene[] = [
     async arrange(appPage) {
       await openAlarms(appPage, await createActiveAlarm(), /^Now9\.0/);
       await appPage.disconnectNetwork();
-      await waitForText(appPage.page, "Last reading");
+      await waitForText(appPage.page, "Last known");
     },
   },
   {

@@ -33,7 +33,7 @@ export const scenes: Scene[] = [
   }),
   createChartScene("trends-phone-offline", "6 h", async ({ page, disconnectNetwork }) => {
     await disconnectNetwork();
-    await page.getByText(/^Last reading/).waitFor();
+    await page.getByText(/^Last known/).waitFor();
   }),
   {
     name: "trends-guest",

@@ -19,7 +19,7 @@ it("shows the live value beside the peak", async () => {
 
 it("does not present the value of an offline device as current", async () => {
   await renderAlarmScreens("Alarms", { alarms: [buildAlarm()], device: { online: false } });
-  expect(screen.getByText("Last reading")).toBeOnTheScreen();
+  expect(screen.getByText("Last known")).toBeOnTheScreen();
 });
 
 it.each([

@@ -86,7 +86,7 @@ it("names the thresholds of the channel's enabled rules", async () => {
 it("dates the value of an offline device", async () => {
   await openTrends({ device: { online: false, lastSeen: "2027-01-08T14:09:00" } });
 
-  expect(screen.getByText("Last reading 14:09")).toBeOnTheScreen();
+  expect(screen.getByText("Last known · 14:09")).toBeOnTheScreen();
 });
 
 it("offers no export on the test device", async () => {

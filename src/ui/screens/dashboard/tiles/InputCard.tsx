@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { formatChannelState } from "../../../../app/format/channelValues";
 import { Card } from "../../../components/Card";
 import { SPACING } from "../../../theme/metrics";
+import { joinLabelParts } from "../../joinLabelParts";
 import type { ChannelTileProps } from "./ChannelTileProps";
 import { EditChannelButton } from "./EditChannelButton";
 
@@ -30,7 +31,7 @@ export function InputCard({ channel, availability, editButtonBottom, children, .
     <View style={styles.container}>
       <Card
         accessible
-        aria-label={labelParts.filter(Boolean).join(", ")}
+        aria-label={joinLabelParts(labelParts)}
         tone={inAlarm ? "danger" : "default"}
         style={styles.card}
         {...cardProps}

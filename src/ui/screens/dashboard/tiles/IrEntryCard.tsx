@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { hasUsableIrCode } from "../../../../app/channels/irCodes";
 import { formatIrStateSource, SWITCH_VALUES, type SwitchDirection } from "../../../../app/dashboard/channelControls";
@@ -11,6 +11,7 @@ import { Spinner } from "../../../components/Spinner";
 import { ThemedText } from "../../../components/ThemedText";
 import type { RootNavigation } from "../../../navigation/routes";
 import { SPACING } from "../../../theme/metrics";
+import { useIsNarrowerThan } from "../../useIsNarrowerThan";
 import type { ChannelTileProps } from "./ChannelTileProps";
 import { CommandFailureNote } from "./CommandFailureNote";
 import { EditChannelButton } from "./EditChannelButton";
@@ -31,8 +32,7 @@ interface IrEntryCardProps extends ChannelTileProps {
 export const IrEntryCard = memo(function IrEntryCard({ channel, availability, canLearnCodes }: IrEntryCardProps) {
   const navigation = useNavigation<RootNavigation>();
   const { pendingValue, sendValue } = useChannelControl(channel);
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width < MIN_ROW_LAYOUT_WIDTH * fontScale;
+  const isStacked = useIsNarrowerThan(MIN_ROW_LAYOUT_WIDTH);
 
   function handlePress(direction: SwitchDirection): void {
     if (canLearnCodes && !hasUsableIrCode(channel, direction)) {

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { formatChannelNumber, formatChannelState } from "../../../../app/format/channelValues";
+import { formatChannelNumber, NO_READING_TEXT } from "../../../../app/format/channelValues";
 import { Icon } from "../../../components/Icon";
 import { type ChartBar, MiniBarChart } from "../../../components/MiniBarChart";
 import { ThemedText } from "../../../components/ThemedText";
@@ -11,7 +11,6 @@ import { CHANNEL_ICONS } from "../../../editors/alarmRules/channelIcons";
 import type { RootNavigation } from "../../../navigation/routes";
 import { SPACING } from "../../../theme/metrics";
 import { TEXT_STYLES } from "../../../theme/typography";
-import { useTheme } from "../../../theme/useTheme";
 import type { ChannelTileProps } from "./ChannelTileProps";
 import { EDIT_ICON_INSET, InputCard } from "./InputCard";
 import { getValueTone } from "./textAppearance";
@@ -27,8 +26,6 @@ interface MeasurementTileProps extends ChannelTileProps {
 export const MeasurementTile = memo(function MeasurementTile({ bars = [], ...tileProps }: MeasurementTileProps) {
   const navigation = useNavigation<RootNavigation>();
   const { channel, availability } = tileProps;
-  const { colors } = useTheme();
-  const hasGaps = bars.length === 0 || bars.includes(null);
 
   function openTrend(): void {
     navigation.navigate("Device", { deviceId: channel.deviceId, screen: "Trends", params: { channelId: channel.id } });
@@ -49,12 +46,7 @@ export const MeasurementTile = memo(function MeasurementTile({ bars = [], ...til
       <View style={styles.value}>
         <MeasuredValue {...tileProps} />
       </View>
-      <MiniBarChart
-        bars={bars}
-        height={22}
-        muted={availability !== "live"}
-        style={hasGaps && { borderBottomWidth: 1, borderColor: colors.border }}
-      />
+      <MiniBarChart bars={bars} height={22} muted={availability !== "live"} />
     </InputCard>
   );
 });
@@ -62,15 +54,11 @@ export const MeasurementTile = memo(function MeasurementTile({ bars = [], ...til
 function MeasuredValue(props: ChannelTileProps) {
   const { channel } = props;
   const tone = getValueTone(props);
-  const numberText = channel.state.value === null ? null : formatChannelNumber(channel, channel.state.value);
-  if (numberText !== null && numberText.length + channel.unit.length / 2 <= MAX_FULL_SIZE_WIDTH) {
-    return <ValueWithUnit value={numberText} unit={channel.unit} tone={tone} />;
-  }
-  return (
-    <ThemedText variant="title" tone={tone}>
-      {formatChannelState(channel)}
-    </ThemedText>
-  );
+  if (channel.state.value === null) return <ValueWithUnit compact value={NO_READING_TEXT} tone={tone} />;
+
+  const numberText = formatChannelNumber(channel, channel.state.value);
+  const isLong = numberText.length + channel.unit.length / 2 > MAX_FULL_SIZE_WIDTH;
+  return <ValueWithUnit compact={isLong} value={numberText} unit={channel.unit} tone={tone} />;
 }
 
 const styles = StyleSheet.create({
