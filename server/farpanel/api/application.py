@@ -1,3 +1,4 @@
+from flask import Response
 from flask_openapi3 import Info, OpenAPI
 
 from farpanel.api.blueprint import BEARER_SCHEME_NAME
@@ -23,6 +24,13 @@ def create_api_application() -> OpenAPI:
     app.config["MAX_CONTENT_LENGTH"] = MAX_REQUEST_BYTES
     app.request_class = JsonRequest
     register_error_handlers(app)
+    app.after_request(_forbid_caching)
     for blueprint in BLUEPRINTS:
         app.register_api(blueprint)
     return app
+
+
+def _forbid_caching(response: Response) -> Response:
+    # A phone's HTTP cache is on disk, and would keep an account's data after its sign-out.
+    response.headers["Cache-Control"] = "no-store"
+    return response

@@ -27,5 +27,5 @@ _TIMEOUT_SECONDS_BY_COMMAND_TYPE = {
 }
 
 
-def compute_deadline(command_type: CommandType, created_at: datetime) -> datetime:
-    return created_at + timedelta(seconds=_TIMEOUT_SECONDS_BY_COMMAND_TYPE[command_type])
+def compute_deadline(command_type: CommandType, issued_at: datetime) -> datetime:
+    return issued_at + timedelta(seconds=_TIMEOUT_SECONDS_BY_COMMAND_TYPE[command_type])

@@ -10,6 +10,7 @@ class ErrorCode(StrEnum):
     NOT_FOUND = "notFound"
     ALREADY_CLAIMED = "alreadyClaimed"
     DEVICE_OFFLINE = "deviceOffline"
+    COMMAND_EXPIRED = "commandExpired"
     COMMAND_ID_IN_USE = "commandIdInUse"
     COMMAND_IN_PROGRESS = "commandInProgress"
     COMMAND_QUEUE_FULL = "commandQueueFull"

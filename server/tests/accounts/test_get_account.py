@@ -10,3 +10,7 @@ def test_account_holds_only_public_fields(owner):
         "alarmEmailsEnabled": True,
         "createdAt": "2027-01-08T12:00:00Z",
     }
+
+
+def test_response_forbids_caching(owner):
+    assert owner.get("/me").headers["Cache-Control"] == "no-store"

@@ -16,4 +16,12 @@ def test_member_without_a_registered_phone_is_marked(owner, operator, device):
     register_push_token(operator, "first-phone")
     register_push_token(operator, "second-phone")
 
-    assert list_item_values(owner.get(f"/devices/{device.id}/members"), "hasPushToken") == [False, True]
+    assert list_item_values(owner.get(f"/devices/{device.id}/members"), "reachableByPush") == [False, True]
+
+
+def test_member_whose_phone_denies_notifications_is_marked(owner, operator, device):
+    register_push_token(operator, "phone")
+
+    register_push_token(operator, "phone", notificationsAllowed=False)
+
+    assert list_item_values(owner.get(f"/devices/{device.id}/members"), "reachableByPush") == [False, False]

@@ -53,7 +53,7 @@ def test_invalid_token_is_deleted(owner, device, scheduler, gateways):
     scheduler.run_due_work()
 
     members = owner.get(f"/devices/{device.id}/members").json["items"]
-    assert [member["hasPushToken"] for member in members] == [False, False]
+    assert [member["reachableByPush"] for member in members] == [False, False]
 
 
 def test_failure_log_holds_no_push_token(scheduler, gateways, caplog):

@@ -45,8 +45,8 @@ def sign_in_with_code(client, gateways):
     return ApiClient(client.app, response.json["token"], client.user)
 
 
-def register_push_token(client, token, platform="android"):
-    return client.post("/me/push-tokens", {"token": token, "platform": platform})
+def register_push_token(client, token, platform="android", **fields):
+    return client.post("/me/push-tokens", {"token": token, "platform": platform} | fields)
 
 
 def is_push_token_registered(client, token):

@@ -10,6 +10,7 @@ const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   alarmNotAcknowledged: "Acknowledge the alarm before adding a note.",
   alreadyClaimed: "This module is already on an account. Its owner can invite you, or delete it first.",
   badRequest: "The server didn’t understand the app. Update Farpanel and try again.",
+  commandExpired: "The connection was too slow, so nothing was sent. Try again.",
   commandIdInUse: "The command wasn’t sent. Try again.",
   commandInProgress: "The device is still working on the last request. Wait for it to finish.",
   commandQueueFull: "Too many commands are waiting for this output. Try again in a few seconds.",

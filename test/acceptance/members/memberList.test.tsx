@@ -76,7 +76,7 @@ it("marks only the member who has no phone registered for pushes", async () => {
   await openMembers();
 
   expect(screen.getByRole("button", { name: /Night shift/ })).toContainElement(
-    screen.getByText("No phone registered for alarms"),
+    screen.getByText("No phone set up for alarms"),
   );
 });
 

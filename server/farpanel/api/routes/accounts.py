@@ -69,7 +69,13 @@ def list_owned_devices() -> Response:
 
 @blueprint.post("/me/push-tokens", responses={204: None})
 def register_push_token(body: RegisterPushTokenRequest) -> Response:
-    push_tokens.register_push_token(get_context(), get_current_auth_token(), body.token, body.platform)
+    push_tokens.register_push_token(
+        get_context(),
+        get_current_auth_token(),
+        body.token,
+        body.platform,
+        notifications_allowed=body.notifications_allowed,
+    )
     return create_empty_response()
 
 

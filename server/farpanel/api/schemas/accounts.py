@@ -75,3 +75,5 @@ class PushTokenRequest(RequestSchema):
 
 class RegisterPushTokenRequest(PushTokenRequest):
     platform: PushPlatform
+    notifications_allowed: StrictBool = True
+    """Whether the phone's system displays notifications."""

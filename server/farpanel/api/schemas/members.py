@@ -21,7 +21,8 @@ class MemberResponse(ResponseSchema):
     email: str
     role: Role
     added_at: datetime
-    has_push_token: bool
+    reachable_by_push: bool
+    """Whether the member has a registered phone that allows notifications."""
 
 
 class MemberListResponse(ListSchema[MemberResponse]):

@@ -20,13 +20,16 @@ MAX_PUSH_TOKENS_PER_ACCOUNT = 50
 TEST_NOTIFICATIONS_PER_ACCOUNT = RateLimit("test-notifications-per-account", 30, timedelta(hours=1))
 
 
-def register_push_token(context: ServiceContext, auth_token: AuthToken, token: str, platform: PushPlatform) -> None:
+def register_push_token(
+    context: ServiceContext, auth_token: AuthToken, token: str, platform: PushPlatform, *, notifications_allowed: bool
+) -> None:
     """Assign `token` to the caller, also if another account registered it before."""
     session = context.session
     user = lock_account(session, auth_token)
     previous_user_ids = session.scalars(select(PushToken.user_id).filter_by(token=token)).all()
     values = {
         "platform": platform,
+        "notifications_allowed": notifications_allowed,
         "user_id": user.id,
         "auth_token_id": auth_token.id,
         "registered_at": context.get_now(),
@@ -82,6 +85,6 @@ def _revoke_excess_push_tokens(context: ServiceContext, user: User) -> None:
 
 
 def _publish_member_lists(session: Session, *user_ids: UUID) -> None:
-    """A member list marks each member who has no push token."""
+    """A member list marks each member who is not reachable by push."""
     device_ids = session.scalars(select(Membership.device_id).where(Membership.user_id.in_(user_ids)))
     publish_live_event(session, LiveTopic.MEMBERS, *device_ids)

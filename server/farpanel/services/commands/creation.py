@@ -65,6 +65,9 @@ def _require_queue_capacity(pending_commands: list[Command], new_command: NewCom
 
 def _insert_command(context: ServiceContext, user: User, device: Device, new_command: NewCommand) -> Command:
     now = context.get_now()
+    expires_at = compute_deadline(new_command.type, min(now, new_command.issued_at or now))
+    if expires_at <= now:
+        raise ServiceError(ErrorCode.COMMAND_EXPIRED, f"issuedAt gives the past deadline {expires_at.isoformat()}")
     statement = insert(Command).values(
         id=new_command.id,
         device_id=device.id,
@@ -75,7 +78,7 @@ def _insert_command(context: ServiceContext, user: User, device: Device, new_com
         conn_type=new_command.conn_type,
         ssid=new_command.ssid,
         created_at=now,
-        expires_at=compute_deadline(new_command.type, now),
+        expires_at=expires_at,
     )
     # The device lock does not exclude a request that uses the same id on another device.
     command = context.session.scalar(statement.on_conflict_do_nothing().returning(Command))

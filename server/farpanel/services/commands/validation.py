@@ -1,6 +1,7 @@
 """The rules of a new command's fields that depend on its type."""
 
 from dataclasses import dataclass, field
+from datetime import datetime
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
@@ -18,6 +19,7 @@ from farpanel.services.errors import FieldErrorCode, InvalidFieldError
 class NewCommand:
     id: UUID
     type: CommandType
+    issued_at: datetime | None = None
     channel_id: UUID | None = None
     value: int | None = None
     conn_type: ConnectionType | None = None

@@ -17,7 +17,7 @@ class Member:
     email: str
     role: Role
     added_at: datetime
-    has_push_token: bool
+    reachable_by_push: bool
 
 
 def list_members(session: Session, user: User, device_id: UUID) -> list[Member]:
@@ -27,9 +27,13 @@ def list_members(session: Session, user: User, device_id: UUID) -> list[Member]:
 
 def load_members(session: Session, *conditions: ColumnElement[bool]) -> list[Member]:
     """Return the owner first, and then the operators by name."""
-    has_push_token = exists().where(PushToken.user_id == User.id).label("has_push_token")
+    reachable_by_push = (
+        exists().where(PushToken.user_id == User.id, PushToken.notifications_allowed).label("reachable_by_push")
+    )
     statement = (
-        select(Membership.user_id, User.display_name, User.email, Membership.role, Membership.added_at, has_push_token)
+        select(
+            Membership.user_id, User.display_name, User.email, Membership.role, Membership.added_at, reachable_by_push
+        )
         .join(User, User.id == Membership.user_id)
         .where(*conditions)
         .order_by(Membership.role != Role.OWNER, User.display_name, User.id)

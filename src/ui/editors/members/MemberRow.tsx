@@ -15,15 +15,15 @@ interface MemberRowProps {
 }
 
 export function MemberRow({ member, isCurrentUser, onPress }: MemberRowProps) {
-  const { displayName, email, role, hasPushToken } = member;
+  const { displayName, email, role, reachableByPush } = member;
   const subtitle = (
     <>
       <Subtitle>{`${ROLE_LABELS[role]} · ${email}`}</Subtitle>
-      {!hasPushToken && (
+      {!reachableByPush && (
         <View style={styles.warning}>
           <Icon name="notifications_off" size={16} tone="warning" />
           <ThemedText variant="caption" tone="warning" style={styles.warningText}>
-            No phone registered for alarms
+            No phone set up for alarms
           </ThemedText>
         </View>
       )}
