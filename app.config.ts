@@ -89,6 +89,7 @@ const config: ExpoConfig = {
       { icon: "./assets/images/notification-icon.png", color: ACCENT_COLOR, defaultChannel: "alarms" },
     ],
     ["expo-build-properties", { android: { usesCleartextTraffic: false }, ios: iosBuildProperties }],
+    "./plugins/withDataExtractionRules",
     // The Firebase plugins fail the prebuild without the Google services files.
     ...(isFirebaseConfigured ? FIREBASE_PLUGINS : []),
   ],
