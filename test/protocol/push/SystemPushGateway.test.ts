@@ -73,6 +73,16 @@ it("delivers the tap that launched the app", () => {
   expect(handler.mock.calls).toEqual([[{ event: "tapped", data }]]);
 });
 
+it("treats a tapped push with no data as an alarm", () => {
+  const notification = { request: { content: { data: null } } };
+  notifications.getLastNotificationResponse.mockReturnValue({ notification });
+  const handler = jest.fn();
+
+  new SystemPushGateway().onMessage(handler);
+
+  expect(handler).toHaveBeenCalledWith({ event: "tapped", data: { type: "alarm" } });
+});
+
 it.each([
   ["first-token", 0],
   ["second-token", 1],
