@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, type LayoutRectangle } from "react-native";
 
 import { MIN_TOUCH_SIZE, SPACING } from "../theme/metrics";
 import { useIsLargeText } from "../theme/useIsLargeText";
@@ -13,9 +13,10 @@ interface TopTabProps {
   readonly selected: boolean;
   readonly badgeCount?: number;
   readonly onPress: () => void;
+  readonly onLayout: (layout: LayoutRectangle) => void;
 }
 
-export function TopTab({ label, selected, badgeCount = 0, onPress }: TopTabProps) {
+export function TopTab({ label, selected, badgeCount = 0, onPress, onLayout }: TopTabProps) {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   return (
@@ -24,6 +25,7 @@ export function TopTab({ label, selected, badgeCount = 0, onPress }: TopTabProps
       aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
       aria-selected={selected}
       onPress={onPress}
+      onLayout={({ nativeEvent }) => onLayout(nativeEvent.layout)}
       style={({ pressed }) => [
         styles.tab,
         isLargeText && styles.wideTab,
@@ -34,7 +36,6 @@ export function TopTab({ label, selected, badgeCount = 0, onPress }: TopTabProps
         {label}
       </ThemedText>
       {badgeCount > 0 && <Badge label={badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(badgeCount)} />}
-      {selected && <View style={[styles.indicator, { backgroundColor: colors.accent }]} />}
     </Pressable>
   );
 }
@@ -51,5 +52,4 @@ const styles = StyleSheet.create({
     padding: SPACING.tiny,
   },
   wideTab: { paddingHorizontal: SPACING.gap },
-  indicator: { position: "absolute", left: 0, right: 0, bottom: 0, height: 3 },
 });

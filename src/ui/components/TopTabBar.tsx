@@ -1,19 +1,25 @@
 import type { MaterialTopTabBarProps } from "@react-navigation/material-top-tabs";
 import { useEffect, useRef, useState } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View, type LayoutRectangle } from "react-native";
 
 import { useTheme } from "../theme/useTheme";
 import { TopTab } from "./TopTab";
+import { TopTabIndicator } from "./TopTabIndicator";
+
+// VoiceOver announces tabs only inside a "tabbar", a role that Android rejects.
+const TAB_BAR_ROLE = Platform.OS === "ios" ? "tabbar" : "tablist";
 
 interface TopTabBarProps extends MaterialTopTabBarProps {
   /** Keyed by route name. */
   readonly badgeCounts?: Readonly<Record<string, number | undefined>>;
 }
 
-export function TopTabBar({ state, descriptors, navigation, badgeCounts }: TopTabBarProps) {
+export function TopTabBar({ state, descriptors, navigation, position, badgeCounts }: TopTabBarProps) {
   const { colors } = useTheme();
   const scrollRef = useRef<ScrollView>(null);
   const [contentWidth, setContentWidth] = useState(0);
+  const [layoutsByKey, setLayoutsByKey] = useState<Readonly<Record<string, LayoutRectangle>>>({});
+  const tabLayouts = state.routes.flatMap(({ key }) => layoutsByKey[key] ?? []);
   const overflowWidth = contentWidth - useWindowDimensions().width;
   const selectedFraction = state.index / Math.max(1, state.routes.length - 1);
 
@@ -32,7 +38,7 @@ export function TopTabBar({ state, descriptors, navigation, badgeCounts }: TopTa
   }
 
   return (
-    <View role="tablist" style={{ backgroundColor: colors.surface }}>
+    <View accessibilityRole={TAB_BAR_ROLE} style={{ backgroundColor: colors.surface }}>
       <ScrollView
         ref={scrollRef}
         horizontal
@@ -48,8 +54,10 @@ export function TopTabBar({ state, descriptors, navigation, badgeCounts }: TopTa
             selected={index === state.index}
             badgeCount={badgeCounts?.[route.name]}
             onPress={() => selectRoute(route)}
+            onLayout={(layout) => setLayoutsByKey((layouts) => ({ ...layouts, [route.key]: layout }))}
           />
         ))}
+        {tabLayouts.length === state.routes.length && <TopTabIndicator position={position} tabLayouts={tabLayouts} />}
       </ScrollView>
     </View>
   );

@@ -9,6 +9,7 @@ import { IconButton } from "../components/IconButton";
 import { ScreenHeader } from "../components/ScreenHeader";
 import { ScreenLayout } from "../components/ScreenLayout";
 import { ScrollContainer } from "../components/ScrollContainer";
+import { TabScene } from "../components/TabScene";
 import { TopTabBar } from "../components/TopTabBar";
 import { AlarmRuleListScreen } from "../screens/alarmRules/AlarmRuleListScreen";
 import { DashboardScreen } from "../screens/dashboard/DashboardScreen";
@@ -25,6 +26,7 @@ export function DeviceTabs({ navigation, route }: RootScreenProps<"Device">) {
   const { error } = useDevice(deviceId);
   const device = useDeviceSummary(deviceId);
   const title = device?.name ?? "Device";
+  const isOwner = device?.role === "owner";
 
   if (hasErrorCode(error, "notFound")) return <UnavailableDevice title={title} onBack={navigation.goBack} />;
 
@@ -44,7 +46,8 @@ export function DeviceTabs({ navigation, route }: RootScreenProps<"Device">) {
   );
   return (
     <ScreenLayout header={header}>
-      <DeviceTabNavigator key={deviceId} deviceId={deviceId} isOwner={device?.role === "owner"} />
+      {/* The iOS pager stops reporting its position when its page count changes, so the role is part of the key. */}
+      <DeviceTabNavigator key={`${deviceId}:${isOwner}`} deviceId={deviceId} isOwner={isOwner} />
     </ScreenLayout>
   );
 }
@@ -57,7 +60,12 @@ interface DeviceTabNavigatorProps {
 // The memo keeps each report from rendering every tab.
 const DeviceTabNavigator = memo(function DeviceTabNavigator({ deviceId, isOwner }: DeviceTabNavigatorProps) {
   return (
-    <Tabs.Navigator backBehavior="none" screenOptions={{ lazy: true }} tabBar={(props) => <TopTabBar {...props} />}>
+    <Tabs.Navigator
+      backBehavior="none"
+      screenOptions={{ lazy: true }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={(props) => <TopTabBar {...props} />}
+    >
       <Tabs.Screen name="Dashboard">{(props) => <DashboardScreen {...props} deviceId={deviceId} />}</Tabs.Screen>
       <Tabs.Screen name="Trends">{(props) => <TrendsScreen {...props} deviceId={deviceId} />}</Tabs.Screen>
       <Tabs.Screen name="Rules">{(props) => <AlarmRuleListScreen {...props} deviceId={deviceId} />}</Tabs.Screen>

@@ -4,6 +4,7 @@ import { useDevices } from "../../app/devices/deviceQueries";
 import { IconButton } from "../components/IconButton";
 import { ScreenHeader } from "../components/ScreenHeader";
 import { ScreenLayout } from "../components/ScreenLayout";
+import { TabScene } from "../components/TabScene";
 import { TopTabBar } from "../components/TopTabBar";
 import { AlarmListScreen } from "../screens/alarms/AlarmListScreen";
 import { DeviceListScreen } from "../screens/devices/DeviceListScreen";
@@ -21,7 +22,11 @@ export function HomeTabs({ navigation }: RootScreenProps<"Home">) {
   );
   return (
     <ScreenLayout header={<ScreenHeader title="Farpanel" actions={actions} />}>
-      <Tabs.Navigator screenOptions={{ lazy: true }} tabBar={(props) => <HomeTabBar {...props} />}>
+      <Tabs.Navigator
+        screenOptions={{ lazy: true }}
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+        tabBar={(props) => <HomeTabBar {...props} />}
+      >
         <Tabs.Screen name="Devices" component={DeviceListScreen} />
         <Tabs.Screen name="Favorites" component={FavoriteChannelsScreen} />
         <Tabs.Screen name="Alarms" component={AlarmListScreen} />

@@ -66,7 +66,8 @@ export function RootNavigator() {
         )}
         {credentials && (
           <Stack.Group navigationKey={credentials.user.id}>
-            <Stack.Screen name="Device" component={DeviceTabs} />
+            {/* From iOS 26 on, a swipe anywhere goes back, which would compete with the sliders and the chart. */}
+            <Stack.Screen name="Device" component={DeviceTabs} options={{ fullScreenGestureEnabled: false }} />
             <Stack.Screen name="DeviceSettings" component={DeviceSettingsScreen} />
             <Stack.Screen name="ChannelEdit" component={ChannelEditScreen} />
             <Stack.Screen name="AlarmRuleEdit" component={AlarmRuleEditScreen} />
