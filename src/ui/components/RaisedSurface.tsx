@@ -10,6 +10,9 @@ import { useLayoutSize } from "./useLayoutSize";
 // The face changes color in the same frame as its content.
 const BUTTON_TIMING = { animationDuration: 0, pressInAnimationDuration: 60 };
 
+// A longer touch is a hand that rests on the screen.
+const MAX_PRESS_DURATION_MS = 2_000;
+
 export interface RaisedSurfaceProps {
   readonly accessibilityLabel: string;
   readonly accessibilityHint?: string;
@@ -86,9 +89,12 @@ export function RaisedSurface({
           backgroundShadow="transparent"
           disabled={disabled || busy}
           onPress={() => onPress()}
+          // A handled long press suppresses `onPress`.
+          onLongPress={() => undefined}
           accessibilityLabel={accessibilityLabel}
           accessibilityHint={accessibilityHint}
           dangerouslySetPressableProps={{
+            delayLongPress: MAX_PRESS_DURATION_MS,
             accessibilityRole: role,
             "aria-busy": busy,
             "aria-checked": checked,

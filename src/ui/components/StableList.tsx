@@ -1,14 +1,18 @@
 import { FlashList } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../theme/metrics";
+import { LayoutShiftGuard } from "./LayoutShiftGuard";
 import { useContentPadding } from "./useContentPadding";
 import { useRefreshControl } from "./useRefreshControl";
 import { type KeyedItem, useStableOrder } from "./useStableOrder";
 
 // By default, FlashList keeps a new first item above the viewport, and that is the item that needs attention.
 const NO_SCROLL_ANCHORING = { disabled: true };
+
+// As an item, a header that grows changes the layout of each cell below it, which the cell's guard detects.
+const HEADER_ITEM = "listHeader" as const;
 
 interface ListItem extends KeyedItem {
   readonly type: string;
@@ -39,23 +43,30 @@ export function StableList<Item extends ListItem>({
   onEndReached,
 }: StableListProps<Item>) {
   const { shownItems, touchProps } = useStableOrder(items);
+  const data = useMemo(() => [HEADER_ITEM, ...shownItems], [shownItems]);
   const { paddingTop, ...contentPadding } = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
+
+  function renderCellContent({ item }: { readonly item: Item | typeof HEADER_ITEM }) {
+    if (item !== HEADER_ITEM) return <View style={!item.continuesGroup && styles.item}>{renderItem(item)}</View>;
+    return (
+      <View style={styles.header}>
+        {/* The gap after this spacer completes the top padding, whether or not the header renders anything. */}
+        <View style={{ height: paddingTop - SPACING.gap }} />
+        {header}
+      </View>
+    );
+  }
+
   return (
     <FlashList
       {...touchProps}
       aria-label={label}
-      data={shownItems}
-      keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
-      renderItem={({ item }) => <View style={!item.continuesGroup && styles.item}>{renderItem(item)}</View>}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {/* The gap after this spacer completes the top padding, whether or not the header renders anything. */}
-          <View style={{ height: paddingTop - SPACING.gap }} />
-          {header}
-        </View>
-      }
+      data={data}
+      keyExtractor={(item) => (item === HEADER_ITEM ? item : item.key)}
+      getItemType={(item) => (item === HEADER_ITEM ? item : item.type)}
+      renderItem={renderCellContent}
+      CellRendererComponent={LayoutShiftGuard}
       ListFooterComponent={<>{footer}</>}
       ListFooterComponentStyle={[styles.item, styles.fill]}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

@@ -10,6 +10,7 @@ import { useCurrentTime } from "../../../app/time/useCurrentTime";
 import type { AlarmRule } from "../../../protocol/api/types";
 import { Banner } from "../../components/Banner";
 import { EmptyListMessage } from "../../components/EmptyListMessage";
+import { LayoutShiftGuard } from "../../components/LayoutShiftGuard";
 import { ListGroup } from "../../components/ListGroup";
 import { ListRow } from "../../components/ListRow";
 import { RaisedButton } from "../../components/RaisedButton";
@@ -71,7 +72,9 @@ export function AlarmRuleListScreen({ deviceId }: Pick<DeviceTabProps<"Rules">, 
         />
       ) : (
         <>
-          <ListGroup>{rules.map(renderRule)}</ListGroup>
+          <LayoutShiftGuard>
+            <ListGroup>{rules.map(renderRule)}</ListGroup>
+          </LayoutShiftGuard>
           {canEdit && <RaisedButton {...addAction} />}
           <ThemedText variant="caption" tone="secondary" align="center">
             {rules.length} of {MAX_RULE_COUNT} rules{isFull && canEdit && ". Delete one to add another."}

@@ -3,6 +3,7 @@ import { useDevice } from "../../../app/devices/deviceQueries";
 import { useDeviceConnection } from "../../../app/live/useConnection";
 import { useDeviceSparklines } from "../../../app/trends/sparklineQueries";
 import { Banner } from "../../components/Banner";
+import { LayoutShiftGuard } from "../../components/LayoutShiftGuard";
 import { ScrollContainer } from "../../components/ScrollContainer";
 import { SectionHeader } from "../../components/SectionHeader";
 import { QueryPlaceholder } from "../../editors/QueryPlaceholder";
@@ -34,23 +35,25 @@ export function DashboardScreen({ deviceId }: Pick<DeviceTabProps<"Dashboard">, 
   const groupProps = { channels: device.channels, availability };
   return (
     <ScrollContainer onRefresh={() => Promise.all([refetch(), sparklineQuery.refetch()])}>
-      <ControlsOfflineBanner lastUpdatedAt={connection.lastUpdatedAt} />
-      {!device.online && availability !== "phoneOffline" && <DeviceOfflineBanner device={device} />}
-      {device.activeAlarmCount > 0 && <ActiveAlarmBanner device={device} />}
-      {device.isShared && (
-        <Banner icon="public" message="Everyone shares this test device, so another person may override you." />
-      )}
-      {/* One replaces the other, so that the tiles do not move at the moment when they start to accept taps. */}
-      {availability === "updating" ? (
-        <UpdatingBanner deviceQuery={deviceQuery} />
-      ) : (
-        <ControllerBanner device={device} />
-      )}
-      <SectionHeader title="Outputs" />
-      <TileGroup {...groupProps} kinds={["relay"]} tileSize="narrow" />
-      <SectionHeader title="Analog out" />
-      <AnalogOutputGroup {...groupProps} />
-      <IrRemoteSection device={device} availability={availability} />
+      <LayoutShiftGuard>
+        <ControlsOfflineBanner lastUpdatedAt={connection.lastUpdatedAt} />
+        {!device.online && availability !== "phoneOffline" && <DeviceOfflineBanner device={device} />}
+        {device.activeAlarmCount > 0 && <ActiveAlarmBanner device={device} />}
+        {device.isShared && (
+          <Banner icon="public" message="Everyone shares this test device, so another person may override you." />
+        )}
+        {/* One replaces the other, so that the tiles do not move at the moment when they start to accept taps. */}
+        {availability === "updating" ? (
+          <UpdatingBanner deviceQuery={deviceQuery} />
+        ) : (
+          <ControllerBanner device={device} />
+        )}
+        <SectionHeader title="Outputs" />
+        <TileGroup {...groupProps} kinds={["relay"]} tileSize="narrow" />
+        <SectionHeader title="Analog out" />
+        <AnalogOutputGroup {...groupProps} />
+        <IrRemoteSection device={device} availability={availability} />
+      </LayoutShiftGuard>
       <SectionHeader title="Inputs" />
       <TileGroup {...groupProps} kinds={["voltIn", "adc"]} barsByChannelId={sparklineQuery.data} />
       <SectionHeader title="Sensors" />

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { getAvailability } from "../../../app/dashboard/availability";
 import { useDevice } from "../../../app/devices/deviceQueries";
@@ -7,6 +7,7 @@ import type { FavoriteChannel } from "../../../app/favorites/favoriteQueries";
 import { useDeviceConnection } from "../../../app/live/useConnection";
 import type { BarsByChannelId } from "../../../app/trends/sparklineQueries";
 import { hasErrorCode } from "../../../protocol/api/ApiError";
+import { LayoutShiftGuard } from "../../components/LayoutShiftGuard";
 import { SkeletonList } from "../../components/SkeletonList";
 import { SPACING } from "../../theme/metrics";
 import { AnalogOutputGroup, IrEntryGroup, TileGroup } from "../dashboard/channelGroups";
@@ -32,17 +33,17 @@ export function FavoriteDeviceSection({ deviceId, favorites, barsByChannelId }: 
   const channels = device?.channels.filter(({ id }) => favorites.some(({ channelId }) => channelId === id)) ?? [];
   const groupProps = { channels, availability };
   return (
-    <View style={styles.section}>
+    <LayoutShiftGuard style={styles.section}>
       {summary && <FavoriteDeviceHeader device={summary} />}
       {!device && !error && <SkeletonList variant="cards" count={1} />}
       {error && (!device || availability === "updating") && <UpdatingBanner deviceQuery={deviceQuery} />}
       <TileGroup {...groupProps} kinds={TILE_KINDS} barsByChannelId={barsByChannelId} />
       <AnalogOutputGroup {...groupProps} />
       <IrEntryGroup {...groupProps} canLearnCodes={!device?.isShared} />
-    </View>
+    </LayoutShiftGuard>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.gap, marginBottom: SPACING.gap },
+  section: { marginBottom: SPACING.gap },
 });
