@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { Animated, ScrollView, StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADII, SPACING } from "../theme/metrics";
@@ -7,6 +8,8 @@ import { useTheme } from "../theme/useTheme";
 import { IconButton } from "./IconButton";
 import { ModalOverlay } from "./ModalOverlay";
 import { ThemedText } from "./ThemedText";
+import { ToastHost } from "./ToastHost";
+import { useDismissalDrag } from "./useDismissalDrag";
 
 export interface SheetProps {
   readonly visible: boolean;
@@ -19,27 +22,42 @@ interface BottomSheetProps extends SheetProps {
   readonly children: ReactNode;
 }
 
-export function BottomSheet({ visible, title, onClose, children }: BottomSheetProps) {
+export function BottomSheet({ visible, ...panelProps }: BottomSheetProps) {
+  return (
+    <ModalOverlay visible={visible} onClose={panelProps.onClose} justifyContent="flex-end">
+      <SheetPanel {...panelProps} />
+      {/* The sheet covers the toasts of the app. A closing sheet stays mounted on iOS, and must not take one. */}
+      {visible && <ToastHost position="top" />}
+    </ModalOverlay>
+  );
+}
+
+function SheetPanel({ title, onClose, children }: Omit<BottomSheetProps, "visible">) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { gesture, translateY } = useDismissalDrag(onClose);
+  const sheetStyle = { backgroundColor: colors.background, paddingBottom: insets.bottom, transform: [{ translateY }] };
   return (
-    <ModalOverlay visible={visible} onClose={onClose} justifyContent="flex-end">
-      <View style={[styles.sheet, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}>
-        <View style={styles.header}>
-          <ThemedText role="heading" variant="title" style={styles.title}>
-            {title}
-          </ThemedText>
-          <IconButton icon="close" label="Close" tone="secondary" onPress={onClose} />
+    <Animated.View style={[styles.sheet, sheetStyle]}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false}>
+          <View style={[styles.dragHandle, { backgroundColor: colors.controlBorder }]} />
+          <View style={styles.header}>
+            <ThemedText role="heading" variant="title" style={styles.title}>
+              {title}
+            </ThemedText>
+            <IconButton icon="close" label="Close" tone="secondary" onPress={onClose} />
+          </View>
         </View>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
-      </View>
-    </ModalOverlay>
+      </GestureDetector>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+    </Animated.View>
   );
 }
 
@@ -52,12 +70,13 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
+  dragHandle: { width: 36, height: 4, alignSelf: "center", marginTop: SPACING.small, borderRadius: RADII.pill },
   header: {
     flexDirection: "row",
     alignItems: "center",
     paddingLeft: SPACING.screen,
     paddingRight: SPACING.tiny,
-    paddingVertical: SPACING.small,
+    paddingBottom: SPACING.tiny,
   },
   title: { flex: 1 },
   content: { gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.screen },

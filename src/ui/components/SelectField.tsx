@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Keyboard, Pressable, StyleSheet } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 
 import { OPACITIES, RADII, SPACING } from "../theme/metrics";
 import { useTheme } from "../theme/useTheme";
@@ -31,11 +31,6 @@ export function SelectField<Value>({
     borderColor: getFieldBorderColor(colors, fieldProps.error, isOpen),
   };
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
       <FieldFrame {...fieldProps}>
@@ -44,7 +39,7 @@ export function SelectField<Value>({
           aria-label={`${fieldProps.label}: ${valueText}`}
           aria-expanded={isOpen}
           disabled={disabled}
-          onPress={openSheet}
+          onPress={() => setIsOpen(true)}
           style={({ pressed }) => [styles.box, boxColors, pressed && styles.pressed, disabled && styles.disabled]}
         >
           <ThemedText variant="lead" tone={selectedOption && !disabled ? "default" : "secondary"} style={styles.value}>

@@ -19,10 +19,18 @@ const TOAST_CONFIG: ToastConfig = {
   themed: ({ props, isVisible }: ToastConfigParams<ToastContent>) => <ToastCard {...props} visible={isVisible} />,
 };
 
-/** Displays the toasts of `showToast`. Render it once, after the navigator. */
-export function ToastHost() {
+/** Displays the toasts of `showToast`. Of several hosts, the one that mounted last displays them. */
+export function ToastHost({ position = "bottom" }: { readonly position?: "top" | "bottom" }) {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} type="themed" position="bottom" bottomOffset={insets.bottom + SPACING.large} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="themed"
+      position={position}
+      topOffset={insets.top + SPACING.small}
+      bottomOffset={insets.bottom + SPACING.large}
+    />
+  );
 }
 
 function ToastCard({ title, message, tone = "info", icon, visible }: ToastContent & { readonly visible: boolean }) {

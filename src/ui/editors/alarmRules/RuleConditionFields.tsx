@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { Keyboard } from "react-native";
 
 import {
   getApplicableCondition,
@@ -38,11 +37,6 @@ export function RuleConditionFields({ form, channel, device }: RuleFieldProps & 
     description: formatCurrentValue(option, isLive),
   }));
 
-  function openChannelSheet(): void {
-    Keyboard.dismiss();
-    setIsChoosingChannel(true);
-  }
-
   function selectChannel(channelId: string): void {
     const selectedChannel = device.channels.find(({ id }) => id === channelId) ?? channel;
     form.setValue("channelId", selectedChannel.id);
@@ -59,7 +53,7 @@ export function RuleConditionFields({ form, channel, device }: RuleFieldProps & 
             title="Channel"
             subtitle={formatCurrentValue(channel, isLive)}
             value={channel.name}
-            onPress={openChannelSheet}
+            onPress={() => setIsChoosingChannel(true)}
           />
         </ListGroup>
       </FieldFrame>
