@@ -1,14 +1,15 @@
-import { useState, type Ref } from "react";
+import type { Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { RADII, SPACING } from "../theme/metrics";
 import { useTheme } from "../theme/useTheme";
 import { FieldFrame, getFieldBorderColor, type FieldProps } from "./FieldFrame";
 import { ThemedText } from "./ThemedText";
+import { useInputFocus } from "./useInputFocus";
 
 const DIGIT_COUNT = 6;
 
-interface CodeFieldProps extends FieldProps, Omit<TextInputProps, "style" | "maxLength"> {
+interface CodeFieldProps extends FieldProps, Omit<TextInputProps, "style" | "maxLength" | "onFocus" | "onBlur"> {
   readonly value: string;
   readonly onChangeText: (digits: string) => void;
   readonly onComplete?: (digits: string) => void;
@@ -24,12 +25,10 @@ export function CodeField({
   value,
   onChangeText,
   onComplete,
-  onFocus,
-  onBlur,
   ...inputProps
 }: CodeFieldProps) {
   const { colors, isDark } = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, focusProps } = useInputFocus();
   const activeIndex = isFocused ? Math.min(value.length, DIGIT_COUNT - 1) : undefined;
 
   function handleChangeText(text: string) {
@@ -71,14 +70,7 @@ export function CodeField({
           {...inputProps}
           value={value}
           onChangeText={handleChangeText}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          {...focusProps}
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
@@ -98,6 +90,7 @@ const styles = StyleSheet.create({
   },
   activeBox: { borderWidth: 2 },
   digit: { fontSize: 22, lineHeight: 28 },
-  // iOS delivers no touches to a view with an opacity below 0.01.
-  input: { opacity: 0.02, color: "transparent" },
+  // iOS delivers no touches to a view with an opacity below 0.01. The tiny text keeps a tap from putting the caret
+  // between two digits.
+  input: { opacity: 0.02, color: "transparent", fontSize: 1 },
 });

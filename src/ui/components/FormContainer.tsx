@@ -1,15 +1,17 @@
-import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, Platform, StyleSheet } from "react-native";
 
 import { ScrollContainer, type ScrollContainerProps } from "./ScrollContainer";
 
 /**
+ * On iOS, the scroll view adds its own inset and scrolls to the focused field. Android needs padding, because an
+ * edge-to-edge window does not resize for the keyboard.
+ *
  * Must be a direct child of `ScreenLayout`, because KeyboardAvoidingView measures its offset from its parent.
- * Android needs the padding too: an edge-to-edge window does not resize for the keyboard.
  */
 export function FormContainer(scrollProps: ScrollContainerProps) {
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
-      <ScrollContainer {...scrollProps} />
+    <KeyboardAvoidingView enabled={Platform.OS === "android"} behavior="padding" style={styles.container}>
+      <ScrollContainer automaticallyAdjustKeyboardInsets keyboardDismissMode="interactive" {...scrollProps} />
     </KeyboardAvoidingView>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from "react";
+import type { ReactNode, Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { MIN_TOUCH_SIZE, RADII, SPACING } from "../theme/metrics";
@@ -6,8 +6,9 @@ import { MAX_FONT_SCALE, TEXT_STYLES } from "../theme/typography";
 import { useTheme } from "../theme/useTheme";
 import { FieldFrame, getFieldBorderColor, type FieldProps } from "./FieldFrame";
 import { ThemedText } from "./ThemedText";
+import { useInputFocus } from "./useInputFocus";
 
-export interface TextFieldProps extends FieldProps, TextInputProps {
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, "onFocus" | "onBlur"> {
   readonly value: string;
   readonly onChangeText: (text: string) => void;
   /** Shows a counter. Unlike `maxLength`, it never truncates pasted text. */
@@ -30,12 +31,10 @@ export function TextField({
   leading,
   trailing,
   style,
-  onFocus,
-  onBlur,
   ...inputProps
 }: TextFieldProps) {
   const { colors, isDark } = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, focusProps } = useInputFocus();
   const isReadOnly = inputProps.editable === false;
   const boxColors = { backgroundColor: colors.surface, borderColor: getFieldBorderColor(colors, error, isFocused) };
 
@@ -51,14 +50,7 @@ export function TextField({
             placeholderTextColor={colors.secondaryText}
             cursorColor={colors.link}
             {...inputProps}
-            onFocus={(event) => {
-              setIsFocused(true);
-              onFocus?.(event);
-            }}
-            onBlur={(event) => {
-              setIsFocused(false);
-              onBlur?.(event);
-            }}
+            {...focusProps}
             style={[styles.input, { color: isReadOnly ? colors.secondaryText : colors.text }, style]}
           />
           {suffix ? (

@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+
 import type { Tone } from "../theme/colors";
 import { ThemedText } from "./ThemedText";
 
@@ -16,9 +18,15 @@ interface ValueWithUnitProps {
 export function ValueWithUnit({ value, unit, tone, compact }: ValueWithUnitProps) {
   const sizeProps = compact ? COMPACT_PROPS : FULL_SIZE_PROPS;
   return (
-    <ThemedText {...sizeProps} tone={tone}>
+    <ThemedText {...sizeProps} tone={tone} style={!compact && styles.shrinkableText}>
       {value}
       {unit ? <ThemedText variant={compact ? "caption" : "unit"} tone="secondary">{` ${unit}`}</ThemedText> : null}
     </ThemedText>
   );
 }
+
+const styles = StyleSheet.create({
+  // With a fixed line height, a rounding error makes iOS shrink the text until it is unreadable. The margin offsets
+  // the font's own, taller line.
+  shrinkableText: { lineHeight: undefined, marginVertical: -1.5 },
+});
