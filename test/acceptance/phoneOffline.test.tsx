@@ -15,6 +15,6 @@ it("shows cached values with their time, and disables every control, in airplane
   expect(await screen.findByText(/^Last updated \d\d:\d\d\. Controls are off/)).toBeOnTheScreen();
   expect(screen.getByText("4.0 °C")).toBeOnTheScreen();
   expect(screen.getAllByRole("switch", { disabled: true })).toHaveLength(3);
-  expect(screen.getAllByRole("slider", { disabled: true })).toHaveLength(2);
+  expect(screen.getAllByRole("adjustable", { disabled: true })).toHaveLength(2);
   expect(screen.getAllByRole("button", { name: /^Turn Cooler/, disabled: true })).toHaveLength(2);
 });

@@ -8,6 +8,7 @@ import { Card } from "./Card";
 import { Icon } from "./Icon";
 import { TextLink, type LabeledAction } from "./TextLink";
 import { ThemedText } from "./ThemedText";
+import { useAnnouncement } from "./useAnnouncement";
 
 const APPEARANCES = {
   info: { surfaceTone: "default", iconTone: "secondary", defaultIcon: "info" },
@@ -29,8 +30,10 @@ interface BannerProps {
 export function Banner({ message, title, tone = "info", icon, action, onPress }: BannerProps) {
   const isLargeText = useIsLargeText();
   const { surfaceTone, iconTone, defaultIcon } = APPEARANCES[tone];
+  const plainText = [title, message].filter((part) => typeof part === "string").join(". ");
+  useAnnouncement(tone === "info" ? undefined : plainText);
   return (
-    <Card tone={surfaceTone} onPress={onPress} aria-live={tone === "info" ? "off" : "polite"} style={styles.banner}>
+    <Card tone={surfaceTone} onPress={onPress} style={styles.banner}>
       <View style={styles.row}>
         <Icon name={icon ?? defaultIcon} tone={iconTone} />
         <View style={styles.texts}>

@@ -6,6 +6,7 @@ import { CalendarMonth } from "./CalendarMonth";
 import type { DateRange } from "./dateRange";
 import { IconButton } from "./IconButton";
 import { ThemedText } from "./ThemedText";
+import { useAnnouncement } from "./useAnnouncement";
 
 interface DateRangeCalendarProps {
   readonly value: DateRange | undefined;
@@ -17,6 +18,8 @@ interface DateRangeCalendarProps {
 export function DateRangeCalendar({ value, onChange, todayDate }: DateRangeCalendarProps) {
   const [month, setMonth] = useState(() => dayjs(value?.endDate ?? todayDate).startOf("month"));
   const [anchorDate, setAnchorDate] = useState<string>();
+  const monthName = month.format("MMMM YYYY");
+  useAnnouncement(monthName);
 
   function selectDate(date: string) {
     const otherDate = anchorDate ?? date;
@@ -28,8 +31,8 @@ export function DateRangeCalendar({ value, onChange, todayDate }: DateRangeCalen
     <View>
       <View style={styles.monthBar}>
         <IconButton icon="chevron_left" label="Previous month" onPress={() => setMonth(month.subtract(1, "month"))} />
-        <ThemedText aria-live="polite" variant="name" align="center" style={styles.monthName}>
-          {month.format("MMMM YYYY")}
+        <ThemedText variant="name" align="center" style={styles.monthName}>
+          {monthName}
         </ThemedText>
         <IconButton
           icon="chevron_right"

@@ -1,8 +1,8 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Icon } from "./Icon";
 import { ThemedText } from "./ThemedText";
+import { useAnnouncement } from "./useAnnouncement";
 
 interface InlineErrorProps {
   readonly message: string;
@@ -10,10 +10,7 @@ interface InlineErrorProps {
 
 /** An error beside the field or control that caused it. */
 export function InlineError({ message }: InlineErrorProps) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   return (
     <View style={styles.error}>
       <Icon name="error" size={18} tone="danger" />

@@ -80,7 +80,8 @@ export function PercentSlider({
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives role="slider" no trait, so VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-disabled={!isEnabled}
       aria-busy={busy}
@@ -95,7 +96,8 @@ export function PercentSlider({
       <View style={[styles.track, { backgroundColor: colors.border }]}>
         <View style={[styles.track, { width: `${shownValue}%`, backgroundColor: fillColor }]} />
       </View>
-      {value !== null && (
+      {/* A gesture that unmounts during a drag is never finalized. */}
+      {(value !== null || drag) && (
         <GestureDetector gesture={panGesture} touchAction="pan-y">
           <View collapsable={false} style={[styles.touchTarget, { left: (shownValue / 100) * travelWidth }]}>
             <SliderThumb disabled={disabled} busy={busy} pressed={drag !== undefined} />

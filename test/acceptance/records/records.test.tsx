@@ -27,7 +27,7 @@ it("shows another member's change in History as it happens", async () => {
 it("charts the temperature that the device reported", async () => {
   await openFreezerTab("Trends");
 
-  expect(await screen.findByRole("slider", { name: /Chart of Temperature.*low −18.25 °C/ })).toBeOnTheScreen();
+  expect(await screen.findByRole("adjustable", { name: /Chart of Temperature.*low −18.25 °C/ })).toBeOnTheScreen();
 });
 
 it("exports the readings to a file that the opened link downloads", async () => {

@@ -6,6 +6,7 @@ import { type IrCapture, LEARN_WINDOW_SECONDS } from "../../../app/channels/useI
 import { useCountdown } from "../../../app/time/useCountdown";
 import { Icon } from "../../components/Icon";
 import { ThemedText } from "../../components/ThemedText";
+import { useAnnouncement } from "../../components/useAnnouncement";
 import { ValueWithUnit } from "../../components/ValueWithUnit";
 import { RADII, SPACING } from "../../theme/metrics";
 import { useTheme } from "../../theme/useTheme";
@@ -35,6 +36,7 @@ export function IrCaptureStatus({ capture, slot, isComplete }: IrCaptureStatusPr
   const { colors } = useTheme();
   const { icon, face, content } = APPEARANCES[capture.status];
   const { title, message } = getCaptureTexts(capture, slot, isComplete);
+  useAnnouncement(`${title}. ${message}`);
   return (
     <View style={styles.stack}>
       <View style={styles.indicator}>
@@ -43,7 +45,7 @@ export function IrCaptureStatus({ capture, slot, isComplete }: IrCaptureStatusPr
         ))}
         <Icon name={icon} size={52} color={colors[content]} />
       </View>
-      <View aria-live="polite" style={styles.stack}>
+      <View style={styles.stack}>
         <ThemedText role="heading" variant="title" align="center">
           {title}
         </ThemedText>

@@ -7,17 +7,21 @@ import { ProgressBar } from "../../components/ProgressBar";
 import { Spinner } from "../../components/Spinner";
 import { Subtitle } from "../../components/Subtitle";
 import { ThemedText } from "../../components/ThemedText";
+import { useAnnouncement } from "../../components/useAnnouncement";
 import { SPACING } from "../../theme/metrics";
+
+const PENDING_MESSAGE = "Waiting for the module to confirm";
 
 export function WifiPendingCard({ startedAt }: { readonly startedAt: number }) {
   const remainingSeconds = useCountdown(startedAt, COMMAND_TIMEOUT_SECONDS.config);
+  useAnnouncement(PENDING_MESSAGE);
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
         <Spinner />
-        <View aria-live="polite" style={styles.texts}>
+        <View style={styles.texts}>
           <ThemedText weight="semiBold">Pending</ThemedText>
-          <Subtitle>Waiting for the module to confirm</Subtitle>
+          <Subtitle>{PENDING_MESSAGE}</Subtitle>
         </View>
         <ThemedText weight="semiBold">{remainingSeconds} s</ThemedText>
       </View>

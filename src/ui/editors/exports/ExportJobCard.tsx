@@ -11,6 +11,7 @@ import { ProgressBar } from "../../components/ProgressBar";
 import { RaisedButton } from "../../components/RaisedButton";
 import { Subtitle } from "../../components/Subtitle";
 import { ThemedText } from "../../components/ThemedText";
+import { useAnnouncement } from "../../components/useAnnouncement";
 import type { Tone } from "../../theme/colors";
 import type { IconName } from "../../theme/icons";
 import { SPACING } from "../../theme/metrics";
@@ -25,9 +26,10 @@ export function ExportJobCard({ createdJob, disabled, onRetry }: ExportJobCardPr
   const { data: job, error } = useExportJob(createdJob);
   const openFile = useOpenExportFile(job.id);
   const { icon, tone, title, detail } = describeJob(job);
+  useAnnouncement(title);
   return (
     <Card style={styles.card}>
-      <View accessible aria-live="polite" style={styles.header}>
+      <View accessible style={styles.header}>
         <Icon name={icon} tone={tone} />
         <ThemedText variant="name" style={styles.title}>
           {title}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { formatWindow } from "../../../app/trends/trendTexts";
 import {
@@ -24,15 +24,21 @@ export function PeriodStepper({ period, now, onChange }: PeriodStepperProps) {
   const { colors } = useTheme();
   const window = getTrendWindow(period, now);
   const isCurrent = isCurrentWindow(window, now);
+
+  function selectPeriod(nextPeriod: TrendPeriod): void {
+    onChange(nextPeriod);
+    AccessibilityInfo.announceForAccessibility(formatWindow(getTrendWindow(nextPeriod, now), now));
+  }
+
   return (
     <View style={[styles.stepper, { borderColor: colors.border }]}>
       <IconButton
         icon="chevron_left"
         label="Earlier"
         disabled={isOldestWindow(window, now)}
-        onPress={() => onChange(shiftPeriod(period, -1, now))}
+        onPress={() => selectPeriod(shiftPeriod(period, -1, now))}
       />
-      <ThemedText aria-live="polite" variant="label" align="center" style={styles.label}>
+      <ThemedText variant="label" align="center" style={styles.label}>
         {formatWindow(window, now)}
       </ThemedText>
       {!isCurrent && (
@@ -40,14 +46,14 @@ export function PeriodStepper({ period, now, onChange }: PeriodStepperProps) {
           label="Now"
           accessibilityLabel="Back to now"
           variant="label"
-          onPress={() => onChange({ rangeId: period.rangeId })}
+          onPress={() => selectPeriod({ rangeId: period.rangeId })}
         />
       )}
       <IconButton
         icon="chevron_right"
         label="Later"
         disabled={isCurrent}
-        onPress={() => onChange(shiftPeriod(period, 1, now))}
+        onPress={() => selectPeriod(shiftPeriod(period, 1, now))}
       />
     </View>
   );

@@ -76,7 +76,7 @@ export function TrendChart({
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={`Chart of ${channel.name}. ${formatWindow(window, now)}: ${describeStatistics(channel, summary)}`}
       aria-valuetext={inspectedText ?? "No time selected"}
       accessibilityActions={ACCESSIBILITY_ACTIONS}

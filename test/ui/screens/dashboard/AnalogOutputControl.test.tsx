@@ -19,7 +19,7 @@ async function renderFan(commandReply?: Partial<Command>) {
 }
 
 function getSlider() {
-  return screen.getByRole("slider", { name: "Fan" });
+  return screen.getByRole("adjustable", { name: "Fan" });
 }
 
 // fireGestureHandler always completes a gesture, so it cannot stop in the middle of a drag.
@@ -93,7 +93,7 @@ it("steps by 5 for a screen reader", async () => {
 it("stays at an entered level while its command is pending", async () => {
   await renderFan({ status: "pending" });
   await enterLevel("37");
-  expect(screen.getByRole("slider", { busy: true })).toHaveAccessibilityValue({ now: 37 });
+  expect(screen.getByRole("adjustable", { busy: true })).toHaveAccessibilityValue({ now: 37 });
 });
 
 it("returns to the reported level after a failure", async () => {

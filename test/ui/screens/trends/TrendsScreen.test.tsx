@@ -66,7 +66,7 @@ it("shows the temperature's low, average and high of the last 24 hours", async (
 it("summarizes the chart for screen readers", async () => {
   await openTrends();
 
-  expect(screen.getByRole("slider")).toHaveAccessibleName(
+  expect(screen.getByRole("adjustable")).toHaveAccessibleName(
     "Chart of Room temp. Last 24 hours: low 1.8 °C, average 4.1 °C, high 9.6 °C",
   );
 });
@@ -92,7 +92,7 @@ it("dates the value of an offline device", async () => {
 it("offers no export on the test device", async () => {
   await openTrends({ device: { isShared: true, role: null } });
 
-  expect(screen.getByRole("slider")).toBeOnTheScreen();
+  expect(screen.getByRole("adjustable")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Export records" })).toBeNull();
 });
 
@@ -103,7 +103,7 @@ it("loads a failed chart on Retry", async () => {
 
   await pressControl("button", "Retry");
 
-  expect(screen.getByRole("slider", { name: /Last 6 hours/ })).toBeOnTheScreen();
+  expect(screen.getByRole("adjustable", { name: /Last 6 hours/ })).toBeOnTheScreen();
 });
 
 describe("inspecting", () => {
@@ -121,15 +121,15 @@ describe("inspecting", () => {
 
     await touchPlot("trend-scrub", [5, 5, 15, 15]);
 
-    expect(screen.getByRole("slider")).toHaveAccessibilityValue({ text: "7 Jan, 15:00 to 15:30: no data" });
+    expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ text: "7 Jan, 15:00 to 15:30: no data" });
   });
 
   it("steps through the intervals with a screen reader", async () => {
     await openTrends();
 
-    fireEvent(screen.getByRole("slider"), "accessibilityAction", { nativeEvent: { actionName: "decrement" } });
+    fireEvent(screen.getByRole("adjustable"), "accessibilityAction", { nativeEvent: { actionName: "decrement" } });
 
-    expect(screen.getByRole("slider")).toHaveAccessibilityValue({ text: /^14:30 to 15:00: low 1.8 °C/ });
+    expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ text: /^14:30 to 15:00: low 1.8 °C/ });
   });
 
   it("centers a shorter range on the inspected interval", async () => {
@@ -160,7 +160,7 @@ describe("after a change of unit", () => {
   it("draws no current threshold over readings in the earlier unit", async () => {
     await openTrends({ params: OLD_ALARM_PARAMS });
 
-    expect(screen.getByRole("slider", { name: /high 6.25 bar/ })).toBeOnTheScreen();
+    expect(screen.getByRole("adjustable", { name: /high 6.25 bar/ })).toBeOnTheScreen();
     expect(screen.queryByText(/Alarm limit/)).toBeNull();
   });
 });
@@ -171,7 +171,7 @@ describe("moving in time", () => {
 
     await pressControl("button", "Earlier");
 
-    expect(screen.getByRole("slider", { name: /6 Jan, 14:30 – 7 Jan, 15:00: .*high 5.0 °C/ })).toBeOnTheScreen();
+    expect(screen.getByRole("adjustable", { name: /6 Jan, 14:30 – 7 Jan, 15:00: .*high 5.0 °C/ })).toBeOnTheScreen();
   });
 
   it("returns to the current time, and no further", async () => {
@@ -187,7 +187,9 @@ describe("moving in time", () => {
 
     await openScreen("Device", { screen: "Trends", params: OLD_ALARM_PARAMS });
 
-    expect(screen.getByRole("slider", { name: /Pressure/ })).toHaveAccessibilityValue({ text: /^14 Jul 2026, 03:00/ });
+    expect(screen.getByRole("adjustable", { name: /Pressure/ })).toHaveAccessibilityValue({
+      text: /^14 Jul 2026, 03:00/,
+    });
   });
 
   it("opens the same alarm a second time", async () => {
@@ -212,6 +214,6 @@ describe("moving in time", () => {
       await advanceTime();
     }
 
-    expect(screen.getByRole("slider", { name: /Pressure. Last 24 hours/ })).toBeOnTheScreen();
+    expect(screen.getByRole("adjustable", { name: /Pressure. Last 24 hours/ })).toBeOnTheScreen();
   });
 });
