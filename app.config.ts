@@ -90,6 +90,7 @@ const config: ExpoConfig = {
     ],
     ["expo-build-properties", { android: { usesCleartextTraffic: false }, ios: iosBuildProperties }],
     "./plugins/withDataExtractionRules",
+    "./plugins/withLeftToRightLayout",
     // The Firebase plugins fail the prebuild without the Google services files.
     ...(isFirebaseConfigured ? FIREBASE_PLUGINS : []),
   ],
