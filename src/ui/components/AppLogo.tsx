@@ -3,25 +3,18 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "../theme/useTheme";
 import { Icon } from "./Icon";
 
-interface AppLogoProps {
-  readonly size?: number;
-}
-
-export function AppLogo({ size = 96 }: AppLogoProps) {
+export function AppLogo() {
   const { colors } = useTheme();
-  const borderRadius = size * 0.23;
   return (
-    <View
-      aria-hidden
-      style={{ width: size, paddingBottom: size * 0.05, borderRadius, backgroundColor: colors.primaryEdge }}
-    >
-      <View style={[styles.face, { height: size, borderRadius, backgroundColor: colors.primaryFace }]}>
-        <Icon name="settings_input_antenna" size={Math.round(size * 0.56)} color={colors.onPrimary} />
+    <View aria-hidden style={[styles.edge, { backgroundColor: colors.primaryEdge }]}>
+      <View style={[styles.face, { backgroundColor: colors.primaryFace }]}>
+        <Icon name="settings_input_antenna" size={54} color={colors.onPrimary} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  face: { alignItems: "center", justifyContent: "center" },
+  edge: { width: 96, paddingBottom: 5, borderRadius: 22 },
+  face: { height: 96, alignItems: "center", justifyContent: "center", borderRadius: 22 },
 });

@@ -7,27 +7,20 @@ import { ListGroup } from "./ListGroup";
 import { ListRow } from "./ListRow";
 
 interface CollapsibleSectionProps {
-  readonly title?: string;
-  readonly initiallyExpanded?: boolean;
   /** Expands the section, so that the error of a field inside it is never hidden. */
   readonly hasError?: boolean;
   readonly children: ReactNode;
 }
 
-export function CollapsibleSection({
-  title = "Advanced",
-  initiallyExpanded = false,
-  hasError = false,
-  children,
-}: CollapsibleSectionProps) {
-  const [isExpanded, setIsExpanded] = useState(initiallyExpanded);
+export function CollapsibleSection({ hasError = false, children }: CollapsibleSectionProps) {
+  const [isExpanded, setIsExpanded] = useState(false);
   if (hasError && !isExpanded) {
     setIsExpanded(true);
   }
   return (
     <ListGroup>
       <ListRow
-        title={title}
+        title="Advanced"
         aria-expanded={isExpanded}
         value={<Icon name={isExpanded ? "expand_less" : "expand_more"} tone="secondary" />}
         onPress={() => setIsExpanded(!isExpanded)}

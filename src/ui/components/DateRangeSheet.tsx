@@ -23,7 +23,6 @@ interface DateRangeFormProps {
   /** Adds an "Any date" button. */
   readonly onClear?: () => void;
   readonly onClose: () => void;
-  readonly applyLabel?: string;
   readonly maxDayCount?: number;
 }
 
@@ -36,14 +35,7 @@ export function DateRangeSheet({ visible, title, ...formProps }: SheetProps & Da
   );
 }
 
-function DateRangeForm({
-  value,
-  onApply,
-  onClear,
-  onClose,
-  applyLabel = "Apply",
-  maxDayCount = Infinity,
-}: DateRangeFormProps) {
+function DateRangeForm({ value, onApply, onClear, onClose, maxDayCount = Infinity }: DateRangeFormProps) {
   const [todayDate] = useState(() => formatIsoDate(dayjs()));
   const [range, setRange] = useState(value);
   // A new key resets the calendar's month and its half-finished selection.
@@ -87,7 +79,7 @@ function DateRangeForm({
       )}
       <View style={styles.buttons}>
         {onClear && <RaisedButton label="Any date" variant="secondary" onPress={clearRange} style={styles.button} />}
-        <RaisedButton label={applyLabel} disabled={!range || isTooLong} onPress={applyRange} style={styles.button} />
+        <RaisedButton label="Apply" disabled={!range || isTooLong} onPress={applyRange} style={styles.button} />
       </View>
     </>
   );

@@ -15,8 +15,6 @@ interface MiniBarChartProps {
   readonly bars: readonly (ChartBar | null)[];
   readonly height?: number;
   readonly muted?: boolean;
-  /** Without a label the chart is hidden from screen readers. */
-  readonly label?: string;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -24,7 +22,7 @@ interface MiniBarChartProps {
  * Each solid bar spans its interval's minimum to maximum, over a faint column down to the baseline. An interval with
  * no data has a mark on the baseline, so that the first bars of a new device read as the start of a chart.
  */
-export function MiniBarChart({ bars, height = 24, muted = false, label, style }: MiniBarChartProps) {
+export function MiniBarChart({ bars, height = 24, muted = false, style }: MiniBarChartProps) {
   const { colors } = useTheme();
   const values = bars.flatMap((bar) => (bar ? [bar.minimum, bar.maximum] : []));
   const lowestValue = Math.min(...values);
@@ -48,7 +46,7 @@ export function MiniBarChart({ bars, height = 24, muted = false, label, style }:
   }
 
   return (
-    <View accessible role="img" aria-label={label} aria-hidden={!label} style={[styles.chart, { height }, style]}>
+    <View aria-hidden style={[styles.chart, { height }, style]}>
       {bars.map((bar, index) => (
         <View key={index} style={styles.interval}>
           {bar ? renderBar(bar) : <View style={[styles.bar, styles.emptyMark, { backgroundColor: colors.border }]} />}

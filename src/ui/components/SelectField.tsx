@@ -10,22 +10,14 @@ import { OptionSheet } from "./OptionSheet";
 import { ThemedText } from "./ThemedText";
 
 interface SelectFieldProps<Value> extends FieldProps, ChoiceProps<Value> {
-  readonly placeholder?: string;
   readonly disabled?: boolean;
 }
 
-export function SelectField<Value>({
-  options,
-  value,
-  onChange,
-  placeholder = "Choose",
-  disabled,
-  ...fieldProps
-}: SelectFieldProps<Value>) {
+export function SelectField<Value>({ options, value, onChange, disabled, ...fieldProps }: SelectFieldProps<Value>) {
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
-  const valueText = selectedOption?.label ?? placeholder;
+  const valueText = selectedOption?.label ?? "Choose";
   const boxColors = {
     backgroundColor: colors.surface,
     borderColor: getFieldBorderColor(colors, fieldProps.error, isOpen),

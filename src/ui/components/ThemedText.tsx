@@ -5,7 +5,7 @@ import { FONT_FAMILIES } from "../theme/fonts";
 import { getMaxFontScale, TEXT_STYLES, type TextVariant, type TextWeight } from "../theme/typography";
 import { useTheme } from "../theme/useTheme";
 
-export interface ThemedTextProps extends TextProps {
+interface ThemedTextProps extends TextProps {
   readonly variant?: TextVariant;
   readonly tone?: Tone;
   /** Overrides `tone`, for text on a colored face. */

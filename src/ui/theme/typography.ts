@@ -11,7 +11,7 @@ export const TEXT_STYLES = {
   lead: { fontFamily: regular, fontSize: 17, lineHeight: 23 },
   name: { fontFamily: semiBold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: regular, fontSize: 15, lineHeight: 20 },
-  // Nested in a value, whose line height it inherits.
+  // Nested in a value, whose line it shares.
   unit: { fontFamily: medium, fontSize: 15 },
   label: { fontFamily: medium, fontSize: 14, lineHeight: 19 },
   note: { fontFamily: regular, fontSize: 14, lineHeight: 19 },
