@@ -49,6 +49,8 @@ def create_celery_app(broker_url: str, transport_options: TransportOptions | Non
         task_ignore_result=True,
         worker_enable_remote_control=False,
         worker_hijack_root_logger=False,
+        # With these two, a worker whose threads are all busy leaves the next job to another worker.
+        task_acks_late=True,
         worker_prefetch_multiplier=1,
     )
     return app
