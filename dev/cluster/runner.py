@@ -66,21 +66,21 @@ class Cluster:
             self._create_process(f"worker-{index}", entry_points.WORKER_COMMAND)
             for index in range(options.worker_count)
         ]
-        self._supervisor = exit_stack.enter_context(closing(Supervisor(f"{self.api_url}/health")))
+        self.supervisor = exit_stack.enter_context(closing(Supervisor(f"{self.api_url}/health")))
 
     def start(self) -> None:
         """Start every process, and return when each one is ready."""
         try:
             for process in (self.broker, self.api, *self.workers, *self.schedulers):
-                self._supervisor.start_process(process)
+                self.supervisor.start_process(process)
             for scheduler in self.schedulers:
                 self._wait_for_log_message(scheduler, "Scheduler started", 1)
             for worker in self.workers:
                 self._wait_for_log_message(worker, "Worker started", len(JobQueue))
             if self.schedulers:
-                self._supervisor.wait_until_healthy()
+                self.supervisor.wait_until_healthy()
             else:
-                self._supervisor.wait_until_api_responds()
+                self.supervisor.wait_until_api_responds()
         except DevServerError as error:
             error.add_note(self.read_logs())
             raise
@@ -106,7 +106,7 @@ class Cluster:
         return ChildProcess(name, command, self.environment, log_file)
 
     def _wait_for_log_message(self, process: ChildProcess, message: str, count: int) -> None:
-        self._supervisor.wait_until(
+        self.supervisor.wait_until(
             lambda: self.read_logs(process.name).count(message) >= count, f"The start of {process.name}"
         )
 

@@ -27,7 +27,7 @@ class Supervisor:
     def wait_until(self, condition: Callable[[], bool], description: str) -> None:
         deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
         while time.monotonic() < deadline:
-            self._check_processes_are_running()
+            self.check_processes_are_running()
             with suppress(httpx.TransportError):
                 if condition():
                     return
@@ -42,8 +42,12 @@ class Supervisor:
 
     def monitor_processes(self) -> None:
         while True:
-            self._check_processes_are_running()
+            self.check_processes_are_running()
             time.sleep(POLL_INTERVAL_SECONDS)
+
+    def check_processes_are_running(self) -> None:
+        for process in self._processes.values():
+            process.check_is_running()
 
     def close(self) -> None:
         # PostgreSQL holds all state, so no process needs a graceful shutdown.
@@ -53,7 +57,3 @@ class Supervisor:
     def _wait_for_health_response(self, is_expected: Callable[[httpx.Response], bool]) -> None:
         with httpx.Client() as client:
             self.wait_until(lambda: is_expected(client.get(self._health_url)), f"GET {self._health_url}")
-
-    def _check_processes_are_running(self) -> None:
-        for process in self._processes.values():
-            process.check_is_running()

@@ -11,6 +11,7 @@ from psycopg import sql
 from sqlalchemy.orm import Session
 
 from dev.server.database import connect_to_server
+from farpanel.runtime.jobs import JobQueue
 from farpanel.services.device_locks import lock_devices
 from fault_tests.support.fault_proxy import FaultMode
 from fault_tests.support.polling import wait_until
@@ -21,7 +22,8 @@ FAILURE_LOG_TEXT_BY_GATEWAY = {"relay_server": "command_id=", "push_gateway": "m
 
 
 def list_child_pids(process):
-    return [int(pid) for pid in subprocess.check_output(["pgrep", "-P", str(process.pid)]).split()]
+    output = subprocess.run(["pgrep", "-P", str(process.pid)], capture_output=True).stdout
+    return [int(pid) for pid in output.split()]
 
 
 @contextmanager
@@ -39,6 +41,7 @@ def sigkill_api(harness, _workload):
 
 
 def sigkill_gunicorn_workers(harness, _workload):
+    wait_until(lambda: list_child_pids(harness.cluster.api), "the gunicorn workers to start")
     for pid in list_child_pids(harness.cluster.api):
         os.kill(pid, signal.SIGKILL)
 
@@ -59,6 +62,7 @@ def sigkill_workers(harness, _workload):
 
 def sigkill_queue_process(harness, _workload):
     worker = harness.cluster.workers[0]
+    wait_until(lambda: len(list_child_pids(worker)) >= len(JobQueue), "the queue processes to start")
     os.kill(list_child_pids(worker)[-1], signal.SIGKILL)
     wait_until(lambda: not worker.is_running, "the worker to exit, so that a service manager restarts it")
     worker.restart()

@@ -109,7 +109,12 @@ class Workload:
         """Such a command has passed through the API, a scheduler, the broker, a worker and the relay server."""
         is_new, was_queued = Command.created_at > datetime.now(UTC), Command.leased_until.is_not(None)
         is_done = Command.status == CommandStatus.DONE
-        wait_until(lambda: self.list_commands(is_new, was_queued, is_done), "a queued command to finish")
+
+        def list_finished_commands():
+            self.harness.cluster.supervisor.check_processes_are_running()
+            return self.list_commands(is_new, was_queued, is_done)
+
+        wait_until(list_finished_commands, "a queued command to finish")
 
     def _are_modules_idle(self):
         can_run = self.list_commands(Command.status == CommandStatus.PENDING, Command.expires_at > datetime.now(UTC))
