@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { createTemperatureRule, listAlarms } from "../support/alarmSetup";
 import { createAccount, createDevice } from "../support/backend";
-import { openAlarms } from "../support/openAlarmTabs";
+import { openAlarms } from "../support/openAppScreens";
 import { listPushes } from "../support/simulator";
 import { pressButtons } from "../support/userActions";
 import { waitUntil } from "../support/waitUntil";

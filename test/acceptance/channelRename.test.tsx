@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createAccount, createDevice, createGuest, fetchTestDevice, getChannel } from "../support/backend";
 import { lockTestDevice } from "../support/lockTestDevice";
-import { openDashboard, openTestDeviceDashboard } from "../support/openDashboard";
+import { openDashboard, openTestDeviceDashboard } from "../support/openAppScreens";
 
 lockTestDevice();
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createAccount, createDevice } from "../support/backend";
-import { openDashboard } from "../support/openDashboard";
+import { openDashboard } from "../support/openAppScreens";
 
 it("reverts a relay after 10 s with no ack, shows a toast and records the timeout", async () => {
   const account = await createAccount();

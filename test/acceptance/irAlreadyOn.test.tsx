@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createAccount, createDevice } from "../support/backend";
 import { createIrEntry } from "../support/channelSetup";
-import { openDashboard } from "../support/openDashboard";
+import { openDashboard } from "../support/openAppScreens";
 import { listModuleCommands } from "../support/simulator";
 
 it("sends no IR signal for On while the linked CT shows that the appliance is on", async () => {

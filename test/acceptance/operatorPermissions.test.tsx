@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { createTemperatureRule } from "../support/alarmSetup";
 import { addOperator, createAccount, createDevice } from "../support/backend";
-import { openRules } from "../support/openAlarmTabs";
+import { openRules } from "../support/openAppScreens";
 
 it("shows an operator the rules read-only, with no Add button", async () => {
   const owner = await createAccount();

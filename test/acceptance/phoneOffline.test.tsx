@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { createAccount, createDevice } from "../support/backend";
 import { createIrEntry } from "../support/channelSetup";
-import { openDashboard } from "../support/openDashboard";
+import { openDashboard } from "../support/openAppScreens";
 
 it("shows cached values with their time, and disables every control, in airplane mode", async () => {
   const account = await createAccount();

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createGuest, fetchTestDevice, getChannel } from "../support/backend";
 import { lockTestDevice } from "../support/lockTestDevice";
-import { openTestDeviceDashboard } from "../support/openDashboard";
+import { openTestDeviceDashboard } from "../support/openAppScreens";
 
 lockTestDevice();
 

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { acknowledgeAlarm, createActiveAlarm, listAlarms, shelveRule } from "../../support/alarmSetup";
 import { addOperator } from "../../support/backend";
 import { launchFromNotification } from "../../support/launchFromNotification";
-import { openAlarms } from "../../support/openAlarmTabs";
+import { openAlarms } from "../../support/openAppScreens";
 import { fillFields, pressButtons } from "../../support/userActions";
 
 it("shows the note that is added after acknowledging", async () => {

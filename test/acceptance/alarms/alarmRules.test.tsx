@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { createActiveAlarm, listAlarms, shelveRule } from "../../support/alarmSetup";
 import { addOperator, createAccount, createDevice } from "../../support/backend";
-import { openRules } from "../../support/openAlarmTabs";
+import { openRules } from "../../support/openAppScreens";
 import { fillFields, pressButtons, selectOption } from "../../support/userActions";
 
 const RULE_ROW_NAME = /^Temperature above 8 °C, .*At once/;

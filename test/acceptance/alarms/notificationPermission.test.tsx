@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor, within } from "@testing-library/react-nativ
 import { createActiveAlarm } from "../../support/alarmSetup";
 import { setAppState } from "../../support/appState";
 import { createAccount, createDevice } from "../../support/backend";
-import { openAlarms } from "../../support/openAlarmTabs";
+import { openAlarms } from "../../support/openAppScreens";
 import { renderApp } from "../../support/renderApp";
 import { pressButtons } from "../../support/userActions";
 

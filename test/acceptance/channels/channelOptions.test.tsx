@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createAccount, createAlarmRule, createDevice, getChannel } from "../../support/backend";
-import { openDashboard } from "../../support/openDashboard";
+import { openDashboard } from "../../support/openAppScreens";
 import { listModuleCommands } from "../../support/simulator";
 
 it("switches a relay only after a confirmation once Ask before switching is on", async () => {

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createAccount, createAlarmRule, createDevice } from "../../support/backend";
 import { createIrEntry, sendIrSignalWhenListening } from "../../support/channelSetup";
-import { openDashboard } from "../../support/openDashboard";
+import { openDashboard } from "../../support/openAppScreens";
 import { pressButtons } from "../../support/userActions";
 
 it("adds a remote, learns its Toggle code and switches the appliance on", async () => {

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { setAppState } from "../../support/appState";
 import { createAccount, createDevice, waitForDevice } from "../../support/backend";
-import { openDashboard } from "../../support/openDashboard";
+import { openDashboard } from "../../support/openAppScreens";
 import { listModuleCommands, updateModule } from "../../support/simulator";
 
 /** Cuts the network after the app has accepted the tap, and before it has sent the request. */

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createAccount, createDevice, getChannel } from "../../support/backend";
 import { starChannel } from "../../support/channelSetup";
-import { openDashboard } from "../../support/openDashboard";
+import { openDashboard } from "../../support/openAppScreens";
 import { renderApp } from "../../support/renderApp";
 
 it("shows a channel that was starred in its editor on the account's other phone", async () => {

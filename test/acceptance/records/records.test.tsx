@@ -3,7 +3,7 @@ import { Linking } from "react-native";
 
 import { addOperator, createAccount, createDevice, getChannel } from "../../support/backend";
 import { updateChannel } from "../../support/channelSetup";
-import { openDashboard } from "../../support/openDashboard";
+import { openDashboard } from "../../support/openAppScreens";
 import { pressButtons } from "../../support/userActions";
 import { waitUntil } from "../../support/waitUntil";
 

@@ -1,5 +1,5 @@
 import { getInitialRuleValues, parseRuleValues, validateRuleValues } from "../../../src/app/alarmRules/ruleFormValues";
-import { buildAlarmRule, ROOM_TEMP } from "../../support/alarmFactories";
+import { buildAlarmRule, ROOM_TEMP } from "../../support/factories";
 
 const VALUES = getInitialRuleValues(ROOM_TEMP, buildAlarmRule());
 

@@ -1,6 +1,6 @@
 import { getInitialRuleValues } from "../../../src/app/alarmRules/ruleFormValues";
 import { buildRuleSummary, formatClearingValue } from "../../../src/app/alarmRules/ruleSummary";
-import { buildAlarmRule, ROOM_TEMP } from "../../support/alarmFactories";
+import { buildAlarmRule, ROOM_TEMP } from "../../support/factories";
 
 const VALUES = getInitialRuleValues(ROOM_TEMP, buildAlarmRule());
 

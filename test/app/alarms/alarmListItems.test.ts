@@ -1,5 +1,5 @@
 import { buildAlarmListItems } from "../../../src/app/alarms/alarmListItems";
-import { buildAlarm, CLEARED } from "../../support/alarmFactories";
+import { buildAlarm, CLEARED } from "../../support/factories";
 
 const PAST_PAGES = [{ items: [buildAlarm(CLEARED)], nextCursor: null }];
 

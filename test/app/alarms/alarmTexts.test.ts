@@ -1,5 +1,5 @@
 import { formatAcknowledgement, formatAlarmOutcome } from "../../../src/app/alarms/alarmTexts";
-import { ACKNOWLEDGED, buildAlarm, CLEARED } from "../../support/alarmFactories";
+import { ACKNOWLEDGED, buildAlarm, CLEARED } from "../../support/factories";
 
 it.each([
   ["rule", "normal", "Back to normal"],

@@ -5,7 +5,8 @@ import type { Connection } from "../../../src/app/live/LiveConnection";
 import { Store } from "../../../src/app/services/Store";
 import { createApiClient } from "../../../src/protocol/api/apiClient";
 import type { Command } from "../../../src/protocol/api/types";
-import { buildCommand, buildErrorResponse, STUB_API_URL, stubApiRoutes } from "../../support/commandFixtures";
+import { buildCommand } from "../../support/factories";
+import { buildErrorResponse, STUB_API_URL, stubApiRoutes } from "../../support/stubApiRoutes";
 
 jest.mock("expo-crypto", () => ({ randomUUID: () => "command-1" }));
 jest.mock("expo-haptics", () => ({ ...jest.requireActual("expo-haptics"), notificationAsync: jest.fn() }));

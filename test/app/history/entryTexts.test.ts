@@ -1,8 +1,6 @@
 import { formatEntryTexts } from "../../../src/app/history/entryTexts";
 import type { Command, HistoryEntry } from "../../../src/protocol/api/types";
-import { buildCommand } from "../../support/commandFixtures";
-import { buildChannel } from "../../support/factories";
-import { buildHistoryEntry } from "../../support/recordFactories";
+import { buildChannel, buildCommand, buildHistoryEntry } from "../../support/factories";
 
 const COMPRESSOR = buildChannel({ name: "Compressor", onText: "Running", offText: "Stopped" });
 const ROOM_TEMPERATURE = buildChannel({ kind: "temp", name: "Room temp", unit: "°C" });

@@ -1,5 +1,5 @@
 import { groupEntriesByDay } from "../../../src/app/history/historyListItems";
-import { buildHistoryEntry } from "../../support/recordFactories";
+import { buildHistoryEntry } from "../../support/factories";
 
 function groupTimestamps(timestamps: string[]) {
   return groupEntriesByDay(timestamps.map((createdAt, id) => buildHistoryEntry({ id, createdAt })));

@@ -1,8 +1,7 @@
 import { buildTrend } from "../../../src/app/trends/buildTrend";
 import { describeGaps, formatStatistics, formatTimeSpan } from "../../../src/app/trends/trendTexts";
 import { getTrendWindow } from "../../../src/app/trends/trendWindows";
-import { buildChannel } from "../../support/factories";
-import { buildReading, buildReadingList } from "../../support/recordFactories";
+import { buildChannel, buildReading, buildReadingList } from "../../support/factories";
 
 const NOW = Date.parse("2027-01-08T14:32:00");
 

@@ -67,7 +67,7 @@ function MemberEditor({ deviceId, member, onRemove }: MemberEditorProps) {
       <ListGroup>
         <MemberRow member={member} />
       </ListGroup>
-      {!member.hasPushToken && <Subtitle>Ask them to sign in on their phone and allow notifications.</Subtitle>}
+      {!member.reachableByPush && <Subtitle>Ask them to sign in on their phone and allow notifications.</Subtitle>}
       <ChoiceChips label="Role" hint={ROLE_DESCRIPTIONS[role]} options={ROLE_OPTIONS} value={role} onChange={setRole} />
       {role === "owner" ? (
         <OwnershipTransferForm deviceId={deviceId} member={member} />

@@ -1,25 +1,21 @@
-import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 
-import { buildAlarmRule } from "../../../support/alarmFactories";
-import { type AlarmScreenOptions, renderAlarmScreens, SAVE_RULE_ROUTE } from "../../../support/renderAlarmScreens";
-import { advanceTime, pressControl } from "../../../support/renderChannelScreens";
+import { buildAlarmRule } from "../../../support/factories";
+import { advanceTime, pressControl, typeIntoField } from "../../../support/fakeTimerActions";
+import { renderScreen, type ScreenOptions } from "../../../support/renderScreen";
+import { SAVE_RULE_ROUTE } from "../../../support/stubDeviceApi";
 
 const SAVED_RULE = { ruleId: "rule-1" };
 
-async function openEditor(params: object = {}, options: AlarmScreenOptions = {}) {
-  const app = await renderAlarmScreens("Rules", { rules: [buildAlarmRule()], ...options });
-  act(() => app.navigation.navigate("AlarmRuleEdit", { deviceId: "device-1", ...params }));
-  await advanceTime();
+async function openEditor(params: object = {}, options: ScreenOptions = {}) {
+  const app = await renderScreen("Rules", { rules: [buildAlarmRule()], ...options });
+  await app.openScreen("AlarmRuleEdit", params);
   return app;
-}
-
-function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 it("saves a negative threshold that was typed with a comma and the sign button", async () => {
   const { savedRuleBodies } = await openEditor();
-  typeText("Threshold", "18,5");
+  typeIntoField("Threshold", "18,5");
   await pressControl("button", "Change sign of Threshold");
   await pressControl("button", "Save");
   expect(savedRuleBodies).toEqual([
@@ -29,7 +25,7 @@ it("saves a negative threshold that was typed with a comma and the sign button",
 
 it("shows an inline error for an invalid threshold, and sends nothing", async () => {
   const { savedRuleBodies } = await openEditor();
-  typeText("Threshold", "1,2,3");
+  typeIntoField("Threshold", "1,2,3");
   await pressControl("button", "Save");
   expect(screen.getByRole("alert")).toHaveTextContent("Enter a number.");
   expect(savedRuleBodies).toEqual([]);
@@ -52,7 +48,7 @@ it("starts a new rule on the requested channel", async () => {
 it("keeps the Other field open while its text equals a preset", async () => {
   const { savedRuleBodies } = await openEditor(SAVED_RULE);
   fireEvent.press(within(screen.getByLabelText("Hold time")).getByRole("radio", { name: "Other" }));
-  for (const text of ["6", "60", "600"]) typeText("Hold time in seconds", text);
+  for (const text of ["6", "60", "600"]) typeIntoField("Hold time in seconds", text);
   await pressControl("button", "Save");
   expect(savedRuleBodies).toMatchObject([{ holdSec: 600 }]);
 });
@@ -65,7 +61,7 @@ it("shows a saved interval that has no preset under Other", async () => {
 it("explains the deadband as the value at which the alarm clears", async () => {
   await openEditor(SAVED_RULE);
   await pressControl("button", /^Advanced/);
-  typeText("Margin to clear", "0,5");
+  typeIntoField("Margin to clear", "0,5");
   expect(screen.getByText("Clears at 7.5 °C")).toBeOnTheScreen();
 });
 
@@ -97,7 +93,7 @@ it("closes after a deletion, despite unsaved changes", async () => {
   // act() defers rendering, so an immediate response would arrive before the pending state is rendered.
   const deleteRule = () => new Promise((resolve) => setTimeout(resolve, 300, {}));
   const { navigation } = await openEditor(SAVED_RULE, { routes: { "DELETE /alarm-rules/rule-1": deleteRule } });
-  typeText("Threshold", "9");
+  typeIntoField("Threshold", "9");
   await pressControl("button", /Delete rule/);
   await pressControl("button", "Delete");
   await advanceTime(300);

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { ACKNOWLEDGED, buildAlarm } from "../../../support/alarmFactories";
-import { renderAlarmScreens } from "../../../support/renderAlarmScreens";
-import { pressControl } from "../../../support/renderChannelScreens";
+import { ACKNOWLEDGED, buildAlarm } from "../../../support/factories";
+import { pressControl } from "../../../support/fakeTimerActions";
+import { renderScreen } from "../../../support/renderScreen";
 
 async function typeNote(text: string) {
-  await renderAlarmScreens("Alarms", { alarms: [buildAlarm(ACKNOWLEDGED)] });
+  await renderScreen("Alarms", { alarms: [buildAlarm(ACKNOWLEDGED)] });
   await pressControl("button", /^Add note/);
   fireEvent.changeText(screen.getByLabelText("What was done"), text);
 }

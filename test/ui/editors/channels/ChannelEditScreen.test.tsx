@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildErrorResponse } from "../../../support/commandFixtures";
-import { buildChannel } from "../../../support/factories";
-import { buildCooler, openChannelEditor, typeIntoField } from "../../../support/openChannelEditor";
-import { pressControl } from "../../../support/renderChannelScreens";
+import { buildChannel, buildCooler } from "../../../support/factories";
+import { pressControl, typeIntoField } from "../../../support/fakeTimerActions";
+import { openChannelEditor } from "../../../support/openChannelEditor";
+import { buildErrorResponse } from "../../../support/stubApiRoutes";
 
 const RELAY = buildChannel();
 const ADC = buildChannel({ kind: "adc", name: "Pressure", state: { value: 20, rawValue: 819 } });

@@ -1,20 +1,16 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { Schemas } from "../../../../src/protocol/api/types";
-import { buildErrorResponse } from "../../../support/commandFixtures";
-import { buildCooler } from "../../../support/openChannelEditor";
-import {
-  advanceTime,
-  type ChannelScreenOptions,
-  pressControl,
-  renderChannelScreens,
-} from "../../../support/renderChannelScreens";
+import { buildCooler } from "../../../support/factories";
+import { advanceTime, pressControl } from "../../../support/fakeTimerActions";
+import { renderScreen, type ScreenOptions } from "../../../support/renderScreen";
+import { buildErrorResponse } from "../../../support/stubApiRoutes";
 
 const PAYLOAD = "AP8C/Q==";
 const LISTENING = { commandReply: { status: "pending" } } as const;
 
-async function openIrLearn(slots: Schemas["IrSlot"][] = [], options: ChannelScreenOptions = {}) {
-  const view = await renderChannelScreens({
+async function openIrLearn(slots: Schemas["IrSlot"][] = [], options: ScreenOptions = {}) {
+  const view = await renderScreen("Dashboard", {
     commandReply: { status: "done", payload: PAYLOAD },
     ...options,
     device: { channels: [buildCooler(slots)], ...options.device },

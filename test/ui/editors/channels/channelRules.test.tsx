@@ -1,9 +1,9 @@
 import { screen, within } from "@testing-library/react-native";
 
-import { buildErrorResponse } from "../../../support/commandFixtures";
-import { buildChannel } from "../../../support/factories";
-import { buildCooler, buildRuleRoutes, openChannelEditor, typeIntoField } from "../../../support/openChannelEditor";
-import { pressControl } from "../../../support/renderChannelScreens";
+import { buildChannel, buildCooler } from "../../../support/factories";
+import { pressControl, typeIntoField } from "../../../support/fakeTimerActions";
+import { buildRuleRoutes, openChannelEditor } from "../../../support/openChannelEditor";
+import { buildErrorResponse } from "../../../support/stubApiRoutes";
 
 const ADC = buildChannel({ kind: "adc", name: "Pressure", unit: "bar" });
 

@@ -2,10 +2,10 @@ import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import type { ExportJob } from "../../../../src/app/exports/exportQueries";
-import { buildErrorResponse } from "../../../support/commandFixtures";
-import { buildExportJob } from "../../../support/recordFactories";
-import { advanceTime, pressControl } from "../../../support/renderChannelScreens";
-import { renderRecordScreens } from "../../../support/renderRecordScreens";
+import { buildExportJob } from "../../../support/factories";
+import { advanceTime, pressControl } from "../../../support/fakeTimerActions";
+import { renderScreen } from "../../../support/renderScreen";
+import { buildErrorResponse } from "../../../support/stubApiRoutes";
 
 const DONE_JOB = { status: "done", rowCount: 12, downloadUrl: "https://files.invalid/first" } as const;
 
@@ -14,13 +14,12 @@ async function openExport(polledJob: Partial<ExportJob> = DONE_JOB) {
   const createJob = jest.fn<unknown, [unknown]>();
   createJob.mockImplementation(() => buildExportJob({ id: `export-${createJob.mock.calls.length}` }));
   const getJob = jest.fn(() => buildExportJob(polledJob));
-  const app = await renderRecordScreens({
+  const app = await renderScreen("Export", {
     routes: {
       "POST /devices/.+/exports": async (request) => createJob(await request.json()),
       "GET /exports/.+": getJob,
     },
   });
-  await app.openScreen("Export");
   return { ...app, createJob, getJob };
 }
 

@@ -6,13 +6,14 @@ import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import type { Command } from "../../../../src/protocol/api/types";
 import { MIN_TOUCH_SIZE } from "../../../../src/ui/theme/metrics";
 import { buildChannel } from "../../../support/factories";
-import { advanceTime, pressControl, renderChannelScreens } from "../../../support/renderChannelScreens";
+import { advanceTime, pressControl } from "../../../support/fakeTimerActions";
+import { renderScreen } from "../../../support/renderScreen";
 
 const FAN = buildChannel({ kind: "dac", name: "Fan", unit: "%", state: { value: 20.01, on: null } });
 
 /** The thumb travels 100 points, so one point is one percent. */
 async function renderFan(commandReply?: Partial<Command>) {
-  const dashboard = await renderChannelScreens({ device: { channels: [FAN] }, commandReply });
+  const dashboard = await renderScreen("Dashboard", { device: { channels: [FAN] }, commandReply });
   fireEvent(getSlider(), "layout", { nativeEvent: { layout: { width: 100 + MIN_TOUCH_SIZE, height: 48 } } });
   await advanceTime();
   return dashboard;

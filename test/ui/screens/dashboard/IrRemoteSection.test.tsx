@@ -1,32 +1,33 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildCooler } from "../../../support/openChannelEditor";
-import { pressControl, renderChannelScreens } from "../../../support/renderChannelScreens";
+import { buildCooler } from "../../../support/factories";
+import { pressControl } from "../../../support/fakeTimerActions";
+import { renderScreen } from "../../../support/renderScreen";
 
 it.each([
   [{ linkedCtIndex: 1, state: { on: true, value: 1, linkedCurrent: 0.52 } }, "Cooling · drawing 0.52 A"],
   [{ linkedCtIndex: 1, state: { on: null, value: null } }, "Unknown · no sensor reading"],
   [{ linkedCtIndex: null, state: { on: null, value: null } }, "Unknown · no sensor linked"],
 ])("describes %j as %p", async (overrides, expectedText) => {
-  await renderChannelScreens({ device: { channels: [buildCooler(["toggle"], overrides)] } });
+  await renderScreen("Dashboard", { device: { channels: [buildCooler(["toggle"], overrides)] } });
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it.each(["off", "toggle"] as const)("sends Off with a code in the %s slot", async (slot) => {
-  const { sentCommands } = await renderChannelScreens({ device: { channels: [buildCooler([slot])] } });
+  const { sentCommands } = await renderScreen("Dashboard", { device: { channels: [buildCooler([slot])] } });
   await pressControl("button", "Turn Cooler off");
   expect(sentCommands).toMatchObject([{ type: "irSend", value: 0 }]);
 });
 
 it("leads to IR Learn from a button with no usable code", async () => {
-  const { navigation, sentCommands } = await renderChannelScreens({ device: { channels: [buildCooler(["on"])] } });
+  const { navigation, sentCommands } = await renderScreen("Dashboard", { device: { channels: [buildCooler(["on"])] } });
   await pressControl("button", "Turn Cooler off");
   expect(navigation.getCurrentRoute()).toMatchObject({ name: "IrLearn", params: { slot: "off" } });
   expect(sentCommands).toEqual([]);
 });
 
 it("leads from the empty section to the editor of a new remote", async () => {
-  const { navigation } = await renderChannelScreens();
+  const { navigation } = await renderScreen("Dashboard");
   expect(screen.getByText("No remotes yet")).toBeOnTheScreen();
   await pressControl("button", "Add remote");
   expect(navigation.getCurrentRoute()).toMatchObject({ name: "ChannelEdit", params: { deviceId: "device-1" } });
@@ -34,11 +35,11 @@ it("leads from the empty section to the editor of a new remote", async () => {
 
 it("disables Add remote at 10 remotes", async () => {
   const channels = Array.from({ length: 10 }, (_, index) => buildCooler([], { id: `ir-${index}`, index }));
-  await renderChannelScreens({ device: { channels } });
+  await renderScreen("Dashboard", { device: { channels } });
   expect(screen.getByRole("button", { name: "Add remote" })).toBeDisabled();
 });
 
 it("has no Add remote on the test device", async () => {
-  await renderChannelScreens({ device: { isShared: true, channels: [buildCooler(["toggle"])] } });
+  await renderScreen("Dashboard", { device: { isShared: true, channels: [buildCooler(["toggle"])] } });
   expect(screen.queryByRole("button", { name: "Add remote" })).toBeNull();
 });

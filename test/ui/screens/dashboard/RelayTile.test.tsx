@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { buildCommand, buildErrorResponse } from "../../../support/commandFixtures";
-import { buildChannel } from "../../../support/factories";
-import { advanceTime, pressControl, renderChannelScreens } from "../../../support/renderChannelScreens";
+import { buildChannel, buildCommand } from "../../../support/factories";
+import { advanceTime, pressControl } from "../../../support/fakeTimerActions";
+import { renderScreen } from "../../../support/renderScreen";
+import { buildErrorResponse } from "../../../support/stubApiRoutes";
 
 const FAILED_REPLY = { status: "failed", error: "deviceError" } as const;
 
@@ -11,7 +12,7 @@ function getRelay() {
 }
 
 function renderRelay(overrides: Parameters<typeof buildChannel>[0]) {
-  return renderChannelScreens({ device: { channels: [buildChannel(overrides)] } });
+  return renderScreen("Dashboard", { device: { channels: [buildChannel(overrides)] } });
 }
 
 it.each([
@@ -24,13 +25,13 @@ it.each([
 });
 
 it("keeps the reported state while the command is pending", async () => {
-  await renderChannelScreens({ commandReply: { status: "pending" } });
+  await renderScreen("Dashboard", { commandReply: { status: "pending" } });
   await pressControl("switch", "Relay 1");
   expect(screen.getByRole("switch", { busy: true, checked: false })).toHaveTextContent(/Switching…/);
 });
 
 it("sends one command for a double tap", async () => {
-  const { sentCommands } = await renderChannelScreens({ commandReply: { status: "pending" } });
+  const { sentCommands } = await renderScreen("Dashboard", { commandReply: { status: "pending" } });
   fireEvent.press(getRelay());
   await pressControl("switch", "Relay 1");
   expect(sentCommands).toHaveLength(1);
@@ -42,7 +43,7 @@ it("shows the current of a linked CT", async () => {
 });
 
 it("opens the editor from the pencil without switching", async () => {
-  const { navigation, sentCommands } = await renderChannelScreens();
+  const { navigation, sentCommands } = await renderScreen("Dashboard");
   await pressControl("button", "Edit Relay 1");
   expect(navigation.getCurrentRoute()).toMatchObject({ name: "ChannelEdit", params: { channelId: "channel-1" } });
   expect(sentCommands).toEqual([]);
@@ -50,7 +51,7 @@ it("opens the editor from the pencil without switching", async () => {
 
 describe("after a failure", () => {
   it("keeps the cause on the screen once the toast is gone", async () => {
-    await renderChannelScreens({ commandReply: FAILED_REPLY });
+    await renderScreen("Dashboard", { commandReply: FAILED_REPLY });
     await pressControl("switch", "Relay 1");
     await advanceTime(30_000);
     expect(screen.queryByText("Relay 1 failed")).toBeNull();
@@ -59,7 +60,7 @@ describe("after a failure", () => {
 
   it("clears the cause with the next command", async () => {
     const commandReply = { ...FAILED_REPLY };
-    await renderChannelScreens({ commandReply });
+    await renderScreen("Dashboard", { commandReply });
     await pressControl("switch", "Relay 1");
     Object.assign(commandReply, { status: "pending", error: null });
     await pressControl("switch", "Relay 1");
@@ -67,14 +68,16 @@ describe("after a failure", () => {
   });
 
   it("names a missing permission", async () => {
-    await renderChannelScreens({ routes: { "POST /devices/.+/commands": () => buildErrorResponse(403, "forbidden") } });
+    await renderScreen("Dashboard", {
+      routes: { "POST /devices/.+/commands": () => buildErrorResponse(403, "forbidden") },
+    });
     await pressControl("switch", "Relay 1");
     expect(screen.getByRole("alert")).toHaveTextContent(/You don’t have permission/);
   });
 
   it("shows the toast although the user has left the screen", async () => {
     const replyTimeout = ({ url }: Request) => buildCommand({ id: url.split("/").at(-1), status: "timeout" });
-    const { navigation } = await renderChannelScreens({
+    const { navigation } = await renderScreen("Dashboard", {
       commandReply: { status: "pending" },
       routes: { "GET /commands/.+": replyTimeout },
     });

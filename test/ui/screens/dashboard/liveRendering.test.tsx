@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildChannel } from "../../../support/factories";
-import { renderChannelScreens } from "../../../support/renderChannelScreens";
+import { renderScreen } from "../../../support/renderScreen";
 
 const KINDS = ["relay", "dac", "ir", "voltIn", "adc", "ct", "temp", "hum"] as const;
 const CHANNELS = KINDS.flatMap((kind) =>
@@ -27,9 +27,9 @@ async function listRenderedChannelIds(update: () => Promise<void>) {
   );
 }
 
-describe.each(["Dashboard", "Favorites"] as const)("a live event on %s", (initialRouteName) => {
+describe.each(["Dashboard", "Favorites"] as const)("a live event on %s", (screenName) => {
   function renderAllChannels() {
-    return renderChannelScreens({ initialRouteName, device: { channels: CHANNELS }, routes: ROUTES });
+    return renderScreen(screenName, { device: { channels: CHANNELS }, routes: ROUTES });
   }
 
   it("renders only the tiles whose values changed", async () => {

@@ -1,11 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { cacheDeviceState } from "../../../../src/app/live/cacheUpdates";
 import type { Device } from "../../../../src/protocol/api/types";
-import { buildErrorResponse, type RouteHandler } from "../../../support/commandFixtures";
 import { buildDevice, buildDeviceStatus } from "../../../support/factories";
-import { renderAlarmScreens } from "../../../support/renderAlarmScreens";
-import { advanceTime, pressControl } from "../../../support/renderChannelScreens";
+import { advanceTime, pressControl } from "../../../support/fakeTimerActions";
+import { renderScreen } from "../../../support/renderScreen";
+import { buildErrorResponse, type RouteHandler } from "../../../support/stubApiRoutes";
 
 function buildSites(count: number) {
   return Array.from({ length: count }, (_, index) => ({ id: `site-${index}`, name: `Site ${index}` }));
@@ -13,11 +12,11 @@ function buildSites(count: number) {
 
 async function renderDeviceList(devices: Partial<Device>[], routes: Record<string, RouteHandler> = {}) {
   const items = devices.map(buildDevice);
-  const app = await renderAlarmScreens("Devices", { routes: { "GET /devices": () => ({ items }), ...routes } });
+  const app = await renderScreen("Devices", { routes: { "GET /devices": () => ({ items }), ...routes } });
 
   async function emitStatus(deviceId: string, changes: Partial<Device>) {
     const status = buildDeviceStatus({ revision: 2, ...changes });
-    cacheDeviceState(app.services.queryClient, { deviceId, status, channelStates: [] });
+    await app.liveChannel.emitEvent("deviceState", { deviceId, status, channelStates: [] });
     await advanceTime();
   }
 

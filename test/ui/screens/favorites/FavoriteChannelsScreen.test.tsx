@@ -1,8 +1,9 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { buildErrorResponse } from "../../../support/commandFixtures";
 import { buildChannel, buildDevice } from "../../../support/factories";
-import { advanceTime, pressControl, renderChannelScreens } from "../../../support/renderChannelScreens";
+import { pressControl } from "../../../support/fakeTimerActions";
+import { renderScreen, type ScreenOptions } from "../../../support/renderScreen";
+import { buildErrorResponse } from "../../../support/stubApiRoutes";
 
 const RELAY_FAVORITE = { deviceId: "device-1", channelId: "channel-1" };
 
@@ -15,17 +16,8 @@ function createFavoriteRoutes(initialFavorites = [RELAY_FAVORITE]) {
   };
 }
 
-async function renderFavorites(options: Parameters<typeof renderChannelScreens>[0] = {}) {
-  const screens = await renderChannelScreens({
-    initialRouteName: "Favorites",
-    routes: createFavoriteRoutes(),
-    ...options,
-  });
-  async function openScreen(name: "Dashboard" | "Favorites") {
-    act(() => screens.navigation.navigate(name, undefined, { pop: true }));
-    await advanceTime();
-  }
-  return { ...screens, openScreen };
+function renderFavorites(options: ScreenOptions = {}) {
+  return renderScreen("Favorites", { routes: createFavoriteRoutes(), ...options });
 }
 
 it("leads from the empty state to the devices", async () => {
@@ -55,7 +47,7 @@ it("shares a pending command with the Dashboard", async () => {
 });
 
 it("shows a relay that was starred on the Dashboard", async () => {
-  const { openScreen } = await renderFavorites({ initialRouteName: "Dashboard", routes: createFavoriteRoutes([]) });
+  const { openScreen } = await renderScreen("Dashboard", { routes: createFavoriteRoutes([]) });
   await pressControl("button", "Favorite Relay 1");
   await openScreen("Favorites");
   expect(screen.getByRole("switch", { name: "Relay 1" })).toBeEnabled();

@@ -2,13 +2,11 @@ import { FlashList } from "@shopify/flash-list";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { HistoryListItem } from "../../../../src/app/history/historyListItems";
-import { refreshResource } from "../../../../src/app/live/cacheUpdates";
 import type { HistoryEntry } from "../../../../src/protocol/api/types";
-import { buildCommand, buildErrorResponse } from "../../../support/commandFixtures";
-import { buildChannel } from "../../../support/factories";
-import { buildHistoryEntry } from "../../../support/recordFactories";
-import { advanceTime, pressControl } from "../../../support/renderChannelScreens";
-import { getSearchParams, renderRecordScreens } from "../../../support/renderRecordScreens";
+import { buildChannel, buildCommand, buildHistoryEntry } from "../../../support/factories";
+import { advanceTime, pressControl } from "../../../support/fakeTimerActions";
+import { renderScreen } from "../../../support/renderScreen";
+import { buildErrorResponse, getSearchParams } from "../../../support/stubApiRoutes";
 
 const PAGE_SIZE = 50;
 
@@ -27,14 +25,14 @@ async function openHistory(entries: HistoryEntry[]) {
     const nextCursor = items.length > PAGE_SIZE ? String(items[PAGE_SIZE - 1]?.id) : null;
     return { items: items.slice(0, PAGE_SIZE), nextCursor };
   });
-  const app = await renderRecordScreens({
+  const app = await renderScreen("Device", {
+    params: { screen: "History" },
     routes: { "GET /devices/.+/history": (request) => listEntries(getSearchParams(request)) },
   });
-  await app.openScreen("Device", { screen: "History" });
 
   async function addEntry() {
     entries.unshift(buildEntry(entries.length + 1));
-    refreshResource(app.services.queryClient, { resource: "history", deviceId: "device-1" });
+    await app.liveChannel.emitEvent("invalidate", { resource: "history", deviceId: "device-1" });
     await waitForList();
   }
 

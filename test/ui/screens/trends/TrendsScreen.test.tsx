@@ -2,11 +2,10 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import type { Device } from "../../../../src/protocol/api/types";
-import { buildErrorResponse } from "../../../support/commandFixtures";
-import { buildChannel } from "../../../support/factories";
-import { buildReading, buildReadingList } from "../../../support/recordFactories";
-import { advanceTime, pressControl } from "../../../support/renderChannelScreens";
-import { getSearchParams, renderRecordScreens } from "../../../support/renderRecordScreens";
+import { buildChannel, buildReading, buildReadingList } from "../../../support/factories";
+import { advanceTime, pressControl } from "../../../support/fakeTimerActions";
+import { renderScreen } from "../../../support/renderScreen";
+import { buildErrorResponse, getSearchParams } from "../../../support/stubApiRoutes";
 
 const CHANNELS = [
   buildChannel({ id: "pressure", kind: "adc", name: "Pressure", unit: "kPa", scaleMax: 1000 }),
@@ -37,11 +36,11 @@ async function openTrends({ params, device }: { params?: object; device?: Partia
     const isInRange = (time: number) => time >= Date.parse(from) && time < Date.parse(to);
     return buildReadingList(readings.filter(({ startedAt }) => isInRange(Date.parse(startedAt))));
   });
-  const app = await renderRecordScreens({
+  const app = await renderScreen("Device", {
+    params: { screen: "Trends", params },
     device: { channels: CHANNELS, ...device },
     routes: { "GET /channels/.+/readings": listReadings, "GET /devices/.+/alarm-rules": () => ({ items: RULES }) },
   });
-  await app.openScreen("Device", { screen: "Trends", params });
   return { ...app, listReadings };
 }
 

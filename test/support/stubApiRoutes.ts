@@ -1,31 +1,10 @@
-import type { Command, Schemas } from "../../src/protocol/api/types";
+import type { Schemas } from "../../src/protocol/api/types";
 import { registerCleanup } from "./cleanup";
 
 export const STUB_API_URL = "http://api.invalid";
 
 /** Returns a `Response`, or a body for a 200 response. Throwing is a network failure. */
 export type RouteHandler = (request: Request) => unknown;
-
-export function buildCommand(overrides: Partial<Command> = {}): Command {
-  return {
-    id: "command-1",
-    deviceId: "device-1",
-    channelId: "channel-1",
-    userId: "user-1",
-    type: "set",
-    value: 1,
-    connType: null,
-    ssid: null,
-    status: "pending",
-    skipReason: null,
-    error: null,
-    payload: null,
-    createdAt: "2020-01-08T14:32:00Z",
-    expiresAt: "2020-01-08T14:32:10Z",
-    doneAt: null,
-    ...overrides,
-  };
-}
 
 export function buildErrorResponse(status: number, code: Schemas["ErrorCode"]) {
   return new Response(JSON.stringify({ code, message: code, fieldErrors: {} }), { status });
@@ -41,4 +20,20 @@ export function stubApiRoutes(routes: Record<string, RouteHandler>) {
     return result instanceof Response ? result : new Response(JSON.stringify(result));
   });
   registerCleanup(() => fetchSpy.mockRestore());
+}
+
+export function getSearchParams(request: Request) {
+  return Object.fromEntries(new URL(request.url).searchParams);
+}
+
+export function failRequest() {
+  return Promise.reject(new TypeError("Network request failed"));
+}
+
+export function withholdResponse() {
+  return new Promise(() => undefined);
+}
+
+export function delayResponse(delayMs: number, body: unknown) {
+  return new Promise((resolve) => setTimeout(resolve, delayMs, body));
 }
