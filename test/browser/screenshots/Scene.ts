@@ -5,7 +5,9 @@ export interface Scene {
   /** The start of the image file names, such as "dashboard-offline". */
   readonly name: string;
   /** Resolves when the page shows the state. */
-  readonly arrange: (appPage: AppPage) => Promise<void>;
+  readonly arrange: (appPage: AppPage) => Promise<unknown>;
+  /** In any other scene, an error in the page fails the run. */
+  readonly expectsPageError?: boolean;
   /** Runs before each variant's capture, for what a resize undoes, such as a scroll position. */
   readonly beforeCapture?: (appPage: AppPage) => Promise<void>;
 }

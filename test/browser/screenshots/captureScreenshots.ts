@@ -1,3 +1,4 @@
+import assert from "node:assert/strict";
 import { readdir, rm } from "node:fs/promises";
 import path from "node:path";
 import { parseArgs } from "node:util";
@@ -13,7 +14,7 @@ import type { Scene } from "./Scene";
 const SCENE_DIRECTORY = path.join(__dirname, "scenes");
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, "screenshots");
 const LAYOUT_DELAY_MS = 400;
-const MAX_ERROR_LENGTH = 400;
+const WORKER_COUNT = 2;
 
 const VARIANTS = [
   { name: "dark-390", colorScheme: "dark", viewport: { width: 390, height: 844 } },
@@ -55,15 +56,13 @@ async function captureScene(browser: Browser, scene: Scene, variants: readonly V
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       await page.screenshot({ path: getImagePath(name) });
     }
+    if (!scene.expectsPageError) assert.deepEqual(appPage.errorMessages, [], "The page reported errors");
     console.log(`Captured ${scene.name}`);
   } catch (error) {
     process.exitCode = 1;
     console.error(`Failed ${scene.name}; the page is in ${getImagePath("failure")}\n`, error);
     await page.screenshot({ path: getImagePath("failure") });
   } finally {
-    for (const message of new Set(appPage.errorMessages)) {
-      console.error(`  Page error: ${message.slice(0, MAX_ERROR_LENGTH)}`);
-    }
     await page.unrouteAll({ behavior: "ignoreErrors" });
     await page.close();
   }
@@ -76,7 +75,13 @@ async function main() {
 
   const { browser, stop } = await startBrowserEnvironment();
   try {
-    for (const scene of scenes) await captureScene(browser, scene, variants);
+    // The workers share one iterator, so each scene goes to one of them.
+    const sceneIterator = scenes.values();
+    await Promise.all(
+      Array.from({ length: WORKER_COUNT }, async () => {
+        for (const scene of sceneIterator) await captureScene(browser, scene, variants);
+      }),
+    );
   } finally {
     await stop();
   }

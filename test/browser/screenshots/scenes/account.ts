@@ -1,8 +1,10 @@
 import { addOperator, createAccount, createDevice } from "../../../support/backend";
 import type { InstallOptions } from "../../../support/storageItems";
 import type { AppPage } from "../../support/createAppPage";
-import { setPageHeight } from "../../support/dashboardSetup";
+import { LONG_DISPLAY_NAME } from "../../support/deviceFixtures";
 import { clickButtons, fillFields, waitForText } from "../../support/formActions";
+import { setPageHeight } from "../../support/setPageHeight";
+import { createOfflineScene } from "../createOfflineScene";
 import type { Scene } from "../Scene";
 
 async function openSettings({ page, launchApp }: AppPage, { account, push }: InstallOptions = {}) {
@@ -25,19 +27,13 @@ export const scenes: Scene[] = [
     name: "account-settings-denied-unconfirmed",
     beforeCapture: setPageHeight(1000),
     async arrange(appPage) {
-      const displayName = "Refrigeration maintenance, weekend shift";
-      const account = await createAccount({ displayName, isVerified: false });
+      const account = await createAccount({ displayName: LONG_DISPLAY_NAME, isVerified: false });
       await openSettings(appPage, { account, push: { permission: "denied" } });
     },
   },
-  {
-    name: "account-settings-offline-no-push",
-    async arrange(appPage) {
-      const page = await openSettings(appPage, { push: { isUnavailable: true } });
-      await appPage.disconnectNetwork();
-      await waitForText(page, "No connection");
-    },
-  },
+  createOfflineScene("account-settings-offline-no-push", (appPage) =>
+    openSettings(appPage, { push: { isUnavailable: true } }),
+  ),
   { name: "account-sign-out", arrange: async (appPage) => clickButtons(await openSettings(appPage), "Sign out") },
   { name: "account-name", arrange: async (appPage) => clickButtons(await openSettings(appPage), /^Name/) },
   {
@@ -78,4 +74,20 @@ export const scenes: Scene[] = [
       await waitForText(appPage.page, "Retry");
     },
   },
+  {
+    name: "account-delete-loading",
+    async arrange(appPage) {
+      await appPage.page.route("**/me/owned-devices", () => undefined);
+      await clickButtons(await openSettings(appPage), "Delete account");
+    },
+  },
+  createOfflineScene("account-delete-offline", async (appPage) => {
+    await clickButtons(await openSettings(appPage), "Delete account");
+    await waitForText(appPage.page, "This can’t be undone");
+  }),
+  createOfflineScene("account-name-offline", async (appPage) => clickButtons(await openSettings(appPage), /^Name/)),
+  createOfflineScene("account-password-offline", async (appPage) =>
+    clickButtons(await openSettings(appPage), "Change password"),
+  ),
+  createOfflineScene("account-confirm-email-offline", openEmailConfirmation),
 ];

@@ -1,8 +1,16 @@
 import { createActiveAlarm, createTemperatureRule, shelveRule } from "../../../support/alarmSetup";
-import { addOperator, createAccount, createAlarmRule, createDevice, getChannel } from "../../../support/backend";
+import { addOperator, createAccount, createAlarmRule, getChannel } from "../../../support/backend";
 import type { AppPage } from "../../support/createAppPage";
-import { createDeviceWithLongTexts, openDashboard, setPageHeight } from "../../support/dashboardSetup";
+import {
+  createDefaultDevice,
+  createDeviceAtRuleLimit,
+  createDeviceWithLongTexts,
+  type DeviceFixture,
+} from "../../support/deviceFixtures";
 import { clickButtons, fillFields, waitForText } from "../../support/formActions";
+import { openDeviceTab } from "../../support/screenNavigation";
+import { setPageHeight } from "../../support/setPageHeight";
+import { createOfflineScene } from "../createOfflineScene";
 import type { Scene } from "../Scene";
 
 /** One rule in each state: in alarm, paused, on and off. */
@@ -20,15 +28,16 @@ async function createDeviceWithRules() {
   return { account, device };
 }
 
-async function createDeviceWithoutRules() {
-  const account = await createAccount();
-  return { account, device: await createDevice(account) };
+async function openRules(appPage: AppPage, fixture: DeviceFixture, expectedText = "Always on") {
+  await openDeviceTab(appPage, "Rules", fixture);
+  await waitForText(appPage.page, expectedText);
 }
 
-async function openRules(appPage: AppPage, site: Parameters<typeof openDashboard>[1], expectedText = "Always on") {
-  await openDashboard(appPage, site);
-  await appPage.page.getByRole("tab", { name: "Rules" }).click();
-  await waitForText(appPage.page, expectedText);
+async function openRulesWithLongTexts(appPage: AppPage) {
+  const { account, device } = await createDeviceWithLongTexts();
+  const settings = { condition: "below", threshold: -49_999.5, holdSec: 3599, repeatMin: 1439 } as const;
+  await createAlarmRule(account, device.id, { ...settings, channelId: getChannel(device, "adc").id });
+  await openRules(appPage, { account, device });
 }
 
 async function openRuleEditor(appPage: AppPage, ...buttonNames: (string | RegExp)[]) {
@@ -38,7 +47,7 @@ async function openRuleEditor(appPage: AppPage, ...buttonNames: (string | RegExp
 
 export const scenes: Scene[] = [
   { name: "rule-list-owner", arrange: async (appPage) => openRules(appPage, await createDeviceWithRules()) },
-  { name: "rule-list-empty", arrange: async (appPage) => openRules(appPage, await createDeviceWithoutRules()) },
+  { name: "rule-list-empty", arrange: async (appPage) => openRules(appPage, await createDefaultDevice()) },
   {
     name: "rule-list-operator",
     async arrange(appPage) {
@@ -50,29 +59,25 @@ export const scenes: Scene[] = [
     name: "rule-list-test-device",
     arrange: async (appPage) => openRules(appPage, { account: await createAccount(), device: { name: "Test device" } }),
   },
-  {
-    name: "rule-list-offline-long-texts",
-    async arrange(appPage) {
-      const { account, device } = await createDeviceWithLongTexts();
-      const channelId = getChannel(device, "adc").id;
-      await createAlarmRule(account, device.id, {
-        channelId,
-        condition: "below",
-        threshold: -49_999.5,
-        holdSec: 3599,
-        repeatMin: 1439,
-      });
-      await openRules(appPage, { account, device });
-      await appPage.disconnectNetwork();
-      await waitForText(appPage.page, "This may be out of date");
-    },
-  },
+  createOfflineScene("rule-list-offline-long-texts", openRulesWithLongTexts),
   {
     name: "rule-list-error",
     async arrange(appPage) {
       await appPage.page.route("**/alarm-rules", (route) => route.abort());
-      await openRules(appPage, await createDeviceWithoutRules(), "Couldn’t load");
+      await openRules(appPage, await createDefaultDevice(), "Couldn’t load");
     },
+  },
+  {
+    name: "rule-list-loading",
+    async arrange(appPage) {
+      await appPage.page.route("**/alarm-rules", () => undefined);
+      await openDeviceTab(appPage, "Rules");
+    },
+  },
+  {
+    name: "rule-list-full",
+    beforeCapture: ({ page }) => page.getByText("Sensor fault").scrollIntoViewIfNeeded(),
+    arrange: async (appPage) => openRules(appPage, await createDeviceAtRuleLimit()),
   },
   { name: "rule-editor-saved", arrange: (appPage) => openRuleEditor(appPage, /^Temperature above 8 °C,/) },
   { name: "rule-editor-paused", arrange: (appPage) => openRuleEditor(appPage, /^Temperature below/) },
@@ -89,4 +94,16 @@ export const scenes: Scene[] = [
     },
   },
   { name: "rule-editor-invalid", arrange: (appPage) => openRuleEditor(appPage, "Add rule", "Save") },
+  {
+    name: "rule-editor-discard",
+    async arrange(appPage) {
+      await openRuleEditor(appPage, "Add rule");
+      await fillFields(appPage.page, { Threshold: "12" });
+      await clickButtons(appPage.page, "Back");
+    },
+  },
+  createOfflineScene("rule-editor-offline-long-texts", async (appPage) => {
+    await openRulesWithLongTexts(appPage);
+    await clickButtons(appPage.page, / below /);
+  }),
 ];

@@ -2,18 +2,26 @@ import { acknowledgeAlarm, createActiveAlarm, listAlarms, shelveRule } from "../
 import { createAccount, createAlarmRule, getChannel } from "../../../support/backend";
 import type { InstallOptions } from "../../../support/storageItems";
 import type { AppPage } from "../../support/createAppPage";
-import { createDeviceWithLongTexts, setPageHeight } from "../../support/dashboardSetup";
+import { createDeviceWithLongTexts } from "../../support/deviceFixtures";
 import { clickButtons, fillFields, waitForText } from "../../support/formActions";
+import { openHomeTab } from "../../support/screenNavigation";
+import { setPageHeight } from "../../support/setPageHeight";
 import { signInSeededOwner } from "../../support/signInSeededOwner";
+import { createOfflineScene } from "../createOfflineScene";
 import type { Scene } from "../Scene";
 
 const NOTE =
   "The dock door was left open after a delivery. Closed it, probed three pallets at 4 °C and kept the stock.";
 
-async function openAlarms({ page, launchApp }: AppPage, options: InstallOptions, expectedText?: string | RegExp) {
-  await launchApp(options);
-  await page.getByRole("tab", { name: "Alarms" }).click();
-  if (expectedText) await waitForText(page, expectedText);
+async function openAlarms(appPage: AppPage, options: InstallOptions, expectedText?: string | RegExp) {
+  await openHomeTab(appPage, "Alarms", options);
+  if (expectedText) await waitForText(appPage.page, expectedText);
+}
+
+async function typeNote(appPage: AppPage) {
+  await openAlarms(appPage, await createActiveAlarm(), /^Now$/);
+  await clickButtons(appPage.page, /^Acknowledge/, /^Add note/);
+  await fillFields(appPage.page, { "What was done": NOTE });
 }
 
 export const scenes: Scene[] = [
@@ -50,22 +58,11 @@ export const scenes: Scene[] = [
       await openAlarms(appPage, { account }, /^Now$/);
     },
   },
-  {
-    name: "alarms-note",
-    async arrange(appPage) {
-      await openAlarms(appPage, await createActiveAlarm(), /^Now$/);
-      await clickButtons(appPage.page, /^Acknowledge/, /^Add note/);
-      await fillFields(appPage.page, { "What was done": NOTE });
-    },
-  },
-  {
-    name: "alarms-phone-offline",
-    async arrange(appPage) {
-      await openAlarms(appPage, await createActiveAlarm(), /^Now9\.0/);
-      await appPage.disconnectNetwork();
-      await waitForText(appPage.page, "Last known");
-    },
-  },
+  { name: "alarms-note", arrange: typeNote },
+  createOfflineScene("alarms-note-offline", typeNote),
+  createOfflineScene("alarms-phone-offline", async (appPage) =>
+    openAlarms(appPage, await createActiveAlarm(), /^Now9\.0/),
+  ),
   {
     name: "alarms-empty",
     arrange: async (appPage) => openAlarms(appPage, { account: await createAccount() }, "No alarms"),

@@ -32,6 +32,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "auth-sign-in-pending",
+    async arrange(appPage) {
+      const page = await openSignIn(appPage, createEmailAddress());
+      await page.route("**/auth/sign-in", () => undefined);
+      await fillFields(page, { Password: "test-password" });
+      await clickButtons(page, "Sign in");
+    },
+  },
+  {
     name: "auth-sign-in-rate-limited",
     async arrange(appPage) {
       const page = await openSignIn(appPage, createEmailAddress());

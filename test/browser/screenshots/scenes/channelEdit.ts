@@ -1,8 +1,17 @@
 import { addOperator, createAlarmRule, getChannel } from "../../../support/backend";
-import { updateChannel } from "../../../support/channelSetup";
-import { createColdRoom, openChannelEditor, openDashboard, setPageHeight } from "../../support/dashboardSetup";
-import { clickButtons } from "../../support/formActions";
-import { signInSeededOwner } from "../../support/signInSeededOwner";
+import { createIrEntry, updateChannel } from "../../../support/channelSetup";
+import {
+  createColdRoom,
+  createDefaultDevice,
+  createDeviceAtRuleLimit,
+  createDeviceWithLongTexts,
+  getSeededDevice,
+  LONG_CHANNEL_NAME,
+} from "../../support/deviceFixtures";
+import { clickButtons, waitForText } from "../../support/formActions";
+import { openChannelEditor, openDashboard, openGuestDashboard } from "../../support/screenNavigation";
+import { setPageHeight } from "../../support/setPageHeight";
+import { createOfflineScene } from "../createOfflineScene";
 import type { Scene } from "../Scene";
 
 const ADC_NAME = "Suction pressure";
@@ -22,10 +31,7 @@ export const scenes: Scene[] = [
   },
   {
     name: "channel-edit-sensor",
-    async arrange(appPage) {
-      const site = { account: await signInSeededOwner(), device: { name: "Cold room 2" } };
-      await openChannelEditor(appPage, site, "Room temp");
-    },
+    arrange: async (appPage) => openChannelEditor(appPage, await getSeededDevice(), "Room temp"),
   },
   {
     name: "channel-edit-scale",
@@ -45,7 +51,7 @@ export const scenes: Scene[] = [
     async arrange(appPage) {
       const { account, device } = await createColdRoomWithPressureRule();
       await openChannelEditor(appPage, { account: await addOperator(account, device.id), device }, ADC_NAME);
-      await appPage.page.getByText("only the owner").waitFor();
+      await waitForText(appPage.page, "only the owner");
     },
   },
   {
@@ -75,24 +81,39 @@ export const scenes: Scene[] = [
       await openChannelEditor(appPage, await createColdRoom(), "Evaporator fan");
       await appPage.page.route("**/api/v1/channels/*", (route) => route.abort());
       await clickButtons(appPage.page, "Save");
-      await appPage.page.getByText("Not saved").waitFor();
+      await waitForText(appPage.page, "Not saved");
     },
   },
-  {
-    name: "channel-edit-phone-offline",
-    async arrange(appPage) {
-      await openChannelEditor(appPage, await createColdRoom(), "Defrost");
-      await appPage.disconnectNetwork();
-      await appPage.page.getByText("Last known").waitFor();
-    },
-  },
+  createOfflineScene("channel-edit-phone-offline", async (appPage) =>
+    openChannelEditor(appPage, await createColdRoom(), "Defrost"),
+  ),
   {
     name: "channel-edit-test-device",
     async arrange(appPage) {
-      await appPage.launchApp();
-      await clickButtons(appPage.page, "Try test device");
+      await openGuestDashboard(appPage);
       await appPage.page.getByRole("button", { name: "Edit" }).first().click();
-      await appPage.page.getByText("They stay on this phone").waitFor();
+      await waitForText(appPage.page, "They stay on this phone");
+    },
+  },
+  {
+    name: "channel-edit-long-texts",
+    arrange: async (appPage) => openChannelEditor(appPage, await createDeviceWithLongTexts(), LONG_CHANNEL_NAME),
+  },
+  {
+    name: "channel-edit-rule-limit",
+    async arrange(appPage) {
+      await openChannelEditor(appPage, await createDeviceAtRuleLimit(), "Humidity");
+      await waitForText(appPage.page, "Delete one to add another");
+    },
+  },
+  {
+    name: "channel-edit-remote-deleted",
+    async arrange(appPage) {
+      const { account, device } = await createDefaultDevice();
+      const { id, name } = await createIrEntry(account, device.id, { name: "Dock cooler" });
+      await openChannelEditor(appPage, { account, device }, name);
+      await account.api.DELETE("/api/v1/channels/{id}", { params: { path: { id } } });
+      await waitForText(appPage.page, "This remote was deleted");
     },
   },
 ];

@@ -1,6 +1,14 @@
-import { createAccount, createAlarmRule, createDevice, getChannel } from "../../../support/backend";
+import { createAlarmRule, getChannel } from "../../../support/backend";
 import { updateModule } from "../../../support/simulator";
-import { createColdRoom, createDeviceWithLongTexts, openDashboard, setPageHeight } from "../../support/dashboardSetup";
+import {
+  createColdRoom,
+  createDefaultDevice,
+  createDeviceWithLongTexts,
+  getSeededDevice,
+} from "../../support/deviceFixtures";
+import { clickButtons, waitForText } from "../../support/formActions";
+import { openDashboard, openGuestDashboard } from "../../support/screenNavigation";
+import { setPageHeight } from "../../support/setPageHeight";
 import { signInSeededOwner } from "../../support/signInSeededOwner";
 import type { Scene } from "../Scene";
 
@@ -11,7 +19,7 @@ export const scenes: Scene[] = [
     name: "dashboard-live",
     beforeCapture: showWholeScreen,
     async arrange(appPage) {
-      await openDashboard(appPage, { account: await signInSeededOwner(), device: { name: "Cold room 2" } });
+      await openDashboard(appPage, await getSeededDevice());
     },
   },
   {
@@ -24,7 +32,7 @@ export const scenes: Scene[] = [
       await page.getByRole("button", { name: "Set level" }).click();
       await page.getByRole("button", { name: "Turn Dock cooler on" }).click();
       await page.getByRole("switch", { name: "Lights" }).click();
-      await page.getByText("Switching…").waitFor();
+      await waitForText(page, "Switching…");
     },
   },
   {
@@ -86,7 +94,7 @@ export const scenes: Scene[] = [
     name: "dashboard-phone-offline",
     beforeCapture: showWholeScreen,
     async arrange(appPage) {
-      await openDashboard(appPage, { account: await signInSeededOwner(), device: { name: "Greenhouse east" } });
+      await openDashboard(appPage, await getSeededDevice("Greenhouse east"));
       await appPage.disconnectNetwork();
       await appPage.page.getByRole("switch", { disabled: true }).last().waitFor();
     },
@@ -100,7 +108,7 @@ export const scenes: Scene[] = [
         Object.defineProperty(document, "visibilityState", { value: "hidden" });
         document.dispatchEvent(new Event("visibilitychange"));
       });
-      await appPage.page.getByText("Getting the latest state…").waitFor();
+      await waitForText(appPage.page, "Getting the latest state…");
     },
   },
   {
@@ -110,7 +118,7 @@ export const scenes: Scene[] = [
       const coldRoom = await createColdRoom();
       await openDashboard(appPage, coldRoom);
       await updateModule(coldRoom.device.serial, { online: false });
-      await appPage.page.getByText("This device is offline").waitFor();
+      await waitForText(appPage.page, "This device is offline");
     },
   },
   {
@@ -119,25 +127,15 @@ export const scenes: Scene[] = [
     async arrange(appPage) {
       await openDashboard(appPage, await createDeviceWithLongTexts());
       await appPage.page.getByRole("switch").last().click();
-      await appPage.page.getByText("Last operated by").waitFor();
+      await waitForText(appPage.page, "Last operated by");
     },
   },
   {
     name: "dashboard-never-connected",
     beforeCapture: showWholeScreen,
-    async arrange(appPage) {
-      const account = await createAccount();
-      await openDashboard(appPage, { account, device: await createDevice(account, { online: false }) });
-    },
+    arrange: async (appPage) => openDashboard(appPage, await createDefaultDevice({ online: false })),
   },
-  {
-    name: "dashboard-test-device",
-    async arrange({ page, launchApp }) {
-      await launchApp();
-      await page.getByRole("button", { name: "Try test device" }).click();
-      await page.getByText(/operated/).waitFor();
-    },
-  },
+  { name: "dashboard-test-device", arrange: openGuestDashboard },
   {
     name: "dashboard-loading",
     async arrange({ page, launchApp }) {
@@ -154,6 +152,23 @@ export const scenes: Scene[] = [
       await launchApp({ account: await signInSeededOwner() });
       await page.getByRole("button", { name: "Cold room 2" }).click();
       await page.getByRole("button", { name: "Retry" }).waitFor();
+    },
+  },
+  {
+    name: "dashboard-unknown-relay",
+    async arrange(appPage) {
+      await openDashboard(appPage, await createColdRoom({ reportOverrides: { relay: [null, true, false] } }));
+      await clickButtons(appPage.page, "Compressor");
+      await waitForText(appPage.page, "Choose what it should be");
+    },
+  },
+  {
+    name: "dashboard-device-deleted",
+    async arrange(appPage) {
+      const { account, device } = await createDefaultDevice();
+      await openDashboard(appPage, { account, device });
+      await account.api.DELETE("/api/v1/devices/{id}", { params: { path: { id: device.id } } });
+      await waitForText(appPage.page, "This device isn’t available");
     },
   },
 ];

@@ -1,28 +1,31 @@
 import { createAccount, createDevice } from "../../../support/backend";
 import { buildDevice } from "../../../support/factories";
 import type { AppPage } from "../../support/createAppPage";
+import { LONG_DEVICE_NAME } from "../../support/deviceFixtures";
+import { waitForText } from "../../support/formActions";
 import { signInSeededOwner } from "../../support/signInSeededOwner";
+import { createOfflineScene } from "../createOfflineScene";
 import type { Scene } from "../Scene";
 
-const SITE_NAMES = ["Blast freezer", "Cold room", "Greenhouse", "Pump house"];
+const NAME_PREFIXES = ["Blast freezer", "Cold room", "Greenhouse", "Pump house"];
 
 async function launchWithManyDevices({ page, launchApp }: AppPage) {
   const items = Array.from({ length: 200 }, (_, index) =>
     buildDevice({
       id: `device-${index}`,
-      name: `${SITE_NAMES[Math.floor(index / 50)]} ${(index % 50) + 1}`,
+      name: `${NAME_PREFIXES[Math.floor(index / 50)]} ${(index % 50) + 1}`,
       lastSeen: new Date().toISOString(),
       activeAlarmCount: index === 120 ? 12 : 0,
     }),
   );
   await page.route("**/api/v1/devices", (route) => route.fulfill({ json: { items } }));
   await launchApp({ account: await createAccount() });
-  await page.getByText("Online · seen").first().waitFor();
+  await waitForText(page, "Online · seen");
 }
 
 async function launchAsSeededOwner({ page, launchApp }: AppPage) {
   await launchApp({ account: await signInSeededOwner() });
-  await page.getByText("Online · seen").first().waitFor();
+  await waitForText(page, "Online · seen");
 }
 
 export const scenes: Scene[] = [
@@ -39,7 +42,7 @@ export const scenes: Scene[] = [
     name: "device-list-empty",
     async arrange({ page, launchApp }) {
       await launchApp({ account: await createAccount() });
-      await page.getByText("Online ·").waitFor();
+      await waitForText(page, "Online ·");
     },
   },
   {
@@ -48,28 +51,21 @@ export const scenes: Scene[] = [
       const account = await createAccount({ isVerified: false });
       await createDevice(account, { online: false });
       await launchApp({ account, push: { permission: "undetermined" } });
-      await page.getByText("Never connected").waitFor();
+      await waitForText(page, "Never connected");
     },
   },
   {
     name: "device-list-long-texts",
     async arrange({ page, launchApp }) {
       const account = await createAccount();
-      const name = "North warehouse blast freezer, loading 2";
-      await createDevice(account, { name, reportOverrides: { temp: -21.5, hum: 100 } });
+
+      await createDevice(account, { name: LONG_DEVICE_NAME, reportOverrides: { temp: -21.5, hum: 100 } });
       await createDevice(account, { name: "Ripening room", reportOverrides: { temp: null } });
       await launchApp({ account, push: { permission: "denied" } });
-      await page.getByText("Online · seen").first().waitFor();
+      await waitForText(page, "Online · seen");
     },
   },
-  {
-    name: "device-list-phone-offline",
-    async arrange(appPage) {
-      await launchAsSeededOwner(appPage);
-      await appPage.disconnectNetwork();
-      await appPage.page.getByText("No connection").waitFor();
-    },
-  },
+  createOfflineScene("device-list-phone-offline", launchAsSeededOwner),
   {
     name: "device-list-loading",
     async arrange({ page, launchApp }) {
@@ -82,7 +78,7 @@ export const scenes: Scene[] = [
     async arrange({ page, launchApp }) {
       await page.route("**/api/v1/devices", (route) => route.abort());
       await launchApp({ account: await createAccount() });
-      await page.getByText("Couldn’t load your devices").waitFor();
+      await waitForText(page, "Couldn’t load your devices");
     },
   },
 ];

@@ -1,10 +1,12 @@
-import { addOperator, createAccount, createDevice, type TestUser } from "../../../support/backend";
+import { addOperator, createAccount, createDevice } from "../../../support/backend";
 import { addModule, type ModuleOptions } from "../../../support/simulator";
 import type { AppPage } from "../../support/createAppPage";
+import { createDefaultDevice, type DeviceFixture, LONG_DEVICE_NAME } from "../../support/deviceFixtures";
 import { clickButtons, fillFields, waitForText } from "../../support/formActions";
+import { openDashboard } from "../../support/screenNavigation";
+import { createOfflineScene } from "../createOfflineScene";
 import type { Scene } from "../Scene";
 
-const LONG_NAME = "North warehouse blast freezer, loading 2";
 const WIFI_OUTCOME_TIMEOUT_MS = 90_000;
 
 async function submitLabel({ page, launchApp }: AppPage, label: { serial: string; pairingCode: string }) {
@@ -27,15 +29,14 @@ function createWifiScene(name: string, moduleOptions: ModuleOptions, expectedTex
   };
 }
 
-async function openDeviceSettings({ page, launchApp }: AppPage, account: TestUser, deviceName: string) {
-  await launchApp({ account });
-  await clickButtons(page, new RegExp(deviceName), "Device settings");
-  await waitForText(page, "Firmware");
+async function openDeviceSettings(appPage: AppPage, fixture: DeviceFixture) {
+  await openDashboard(appPage, fixture);
+  await clickButtons(appPage.page, "Device settings");
+  await waitForText(appPage.page, "Firmware");
 }
 
 async function openOwnDeviceSettings(appPage: AppPage, options: Parameters<typeof createDevice>[1] = {}) {
-  const account = await createAccount();
-  await openDeviceSettings(appPage, account, (await createDevice(account, options)).name);
+  await openDeviceSettings(appPage, await createDefaultDevice(options));
 }
 
 export const scenes: Scene[] = [
@@ -51,6 +52,14 @@ export const scenes: Scene[] = [
       await waitForText(await submitLabel(appPage, { ...(await addModule()), pairingCode: "482913" }), "don’t match");
     },
   },
+  createOfflineScene("setup-add-phone-offline", async ({ page, launchApp }) => {
+    await launchApp({ account: await createAccount() });
+    await clickButtons(page, "Add device");
+  }),
+  createOfflineScene("setup-wifi-phone-offline", async (appPage) => {
+    await openOwnDeviceSettings(appPage);
+    await clickButtons(appPage.page, /^Wi-Fi setup/);
+  }),
   {
     name: "setup-wifi-module-offline",
     async arrange(appPage) {
@@ -70,18 +79,13 @@ export const scenes: Scene[] = [
   createWifiScene("setup-wifi-done", {}, "The module is set up"),
   createWifiScene("setup-wifi-failed", { failCommands: true }, "Setup failed"),
   { name: "setup-settings-owner", arrange: (appPage) => openOwnDeviceSettings(appPage) },
-  {
-    name: "setup-settings-phone-offline",
-    async arrange(appPage) {
-      await openOwnDeviceSettings(appPage, { name: LONG_NAME });
-      await appPage.disconnectNetwork();
-      await waitForText(appPage.page, "No connection");
-    },
-  },
+  createOfflineScene("setup-settings-phone-offline", (appPage) =>
+    openOwnDeviceSettings(appPage, { name: LONG_DEVICE_NAME }),
+  ),
   {
     name: "setup-settings-delete",
     async arrange(appPage) {
-      await openOwnDeviceSettings(appPage, { name: LONG_NAME });
+      await openOwnDeviceSettings(appPage, { name: LONG_DEVICE_NAME });
       await clickButtons(appPage.page, "Delete device");
     },
   },
@@ -90,7 +94,7 @@ export const scenes: Scene[] = [
     async arrange(appPage) {
       const owner = await createAccount();
       const device = await createDevice(owner, { online: false });
-      await openDeviceSettings(appPage, await addOperator(owner, device.id), device.name);
+      await openDeviceSettings(appPage, { account: await addOperator(owner, device.id), device });
     },
   },
   {

@@ -1,6 +1,7 @@
 import type { AppPage } from "../../support/createAppPage";
-import { createDeviceWithLongTexts } from "../../support/dashboardSetup";
-import { openGuestRecordsTab, openRecordsTab } from "../../support/recordsSetup";
+import { createDeviceWithLongTexts } from "../../support/deviceFixtures";
+import { waitForText } from "../../support/formActions";
+import { openDeviceTab, openGuestTab } from "../../support/screenNavigation";
 import type { Scene } from "../Scene";
 
 const HISTORY_URL = "**/api/v1/devices/*/history*";
@@ -13,7 +14,7 @@ function createSeededScene(name: string, act?: Scene["arrange"]): Scene {
   return {
     name,
     async arrange(appPage) {
-      await openRecordsTab(appPage, "History");
+      await openDeviceTab(appPage, "History");
       await waitForEntries(appPage);
       await act?.(appPage);
     },
@@ -30,7 +31,7 @@ export const scenes: Scene[] = [
     await page.route(HISTORY_URL, (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
     await page.getByRole("button", { name: "Channel: All channels" }).click();
     await page.getByRole("radio", { name: "Evaporator fan" }).click();
-    await page.getByText("Nothing matches").waitFor();
+    await waitForText(page, "Nothing matches");
   }),
   createSeededScene("history-phone-offline", async ({ page, disconnectNetwork }) => {
     await disconnectNetwork();
@@ -39,14 +40,14 @@ export const scenes: Scene[] = [
   {
     name: "history-guest",
     async arrange(appPage) {
-      await openGuestRecordsTab(appPage, "History");
+      await openGuestTab(appPage, "History");
       await waitForEntries(appPage);
     },
   },
   {
     name: "history-long-texts",
     async arrange(appPage) {
-      await openRecordsTab(appPage, "History", await createDeviceWithLongTexts());
+      await openDeviceTab(appPage, "History", await createDeviceWithLongTexts());
       await waitForEntries(appPage);
     },
   },
@@ -54,15 +55,23 @@ export const scenes: Scene[] = [
     name: "history-loading",
     async arrange(appPage) {
       await appPage.page.route(HISTORY_URL, () => undefined);
-      await openRecordsTab(appPage, "History");
+      await openDeviceTab(appPage, "History");
     },
   },
   {
     name: "history-error",
     async arrange(appPage) {
       await appPage.page.route(HISTORY_URL, (route) => route.abort());
-      await openRecordsTab(appPage, "History");
-      await appPage.page.getByText("Couldn’t load History").waitFor();
+      await openDeviceTab(appPage, "History");
+      await waitForText(appPage.page, "Couldn’t load History");
+    },
+  },
+  {
+    name: "history-empty",
+    async arrange(appPage) {
+      await appPage.page.route(HISTORY_URL, (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
+      await openDeviceTab(appPage, "History");
+      await waitForText(appPage.page, "Nothing has happened yet");
     },
   },
 ];

@@ -1,8 +1,10 @@
 import { sendIrSignalWhenListening } from "../../../support/channelSetup";
 import { updateModule } from "../../../support/simulator";
 import type { AppPage } from "../../support/createAppPage";
-import { createColdRoom, openChannelEditor } from "../../support/dashboardSetup";
-import { clickButtons } from "../../support/formActions";
+import { createColdRoom } from "../../support/deviceFixtures";
+import { clickButtons, waitForText } from "../../support/formActions";
+import { openChannelEditor } from "../../support/screenNavigation";
+import { createOfflineScene } from "../createOfflineScene";
 import type { Scene } from "../Scene";
 
 const LEARN_TIMEOUT_MS = 40_000;
@@ -12,23 +14,18 @@ async function openIrLearn(appPage: AppPage) {
   const coldRoom = await createColdRoom();
   await openChannelEditor(appPage, coldRoom, "Dock cooler");
   await clickButtons(appPage.page, "Replace On code");
-  await appPage.page.getByText("Learn the On button").waitFor();
+  await waitForText(appPage.page, "Learn the On button");
   return coldRoom.device.serial;
 }
 
 export const scenes: Scene[] = [
-  {
-    name: "ir-learn-instructions",
-    async arrange(appPage) {
-      await openIrLearn(appPage);
-    },
-  },
+  { name: "ir-learn-instructions", arrange: openIrLearn },
   {
     name: "ir-learn-listening",
     async arrange(appPage) {
       await openIrLearn(appPage);
       await clickButtons(appPage.page, "Learn");
-      await appPage.page.getByText("s left").waitFor();
+      await waitForText(appPage.page, "s left");
     },
   },
   {
@@ -37,7 +34,7 @@ export const scenes: Scene[] = [
       const serial = await openIrLearn(appPage);
       await clickButtons(appPage.page, "Learn");
       await sendIrSignalWhenListening(serial, "on");
-      await appPage.page.getByText("Code captured").waitFor();
+      await waitForText(appPage.page, "Code captured");
     },
   },
   {
@@ -52,7 +49,8 @@ export const scenes: Scene[] = [
     name: "ir-learn-device-offline",
     async arrange(appPage) {
       await updateModule(await openIrLearn(appPage), { online: false });
-      await appPage.page.getByText("It can learn codes once it’s online").waitFor();
+      await waitForText(appPage.page, "It can learn codes once it’s online");
     },
   },
+  createOfflineScene("ir-learn-phone-offline", openIrLearn),
 ];

@@ -1,20 +1,18 @@
 import { addOperator, createAccount, createDevice, createInvitation } from "../../../support/backend";
 import type { AppPage } from "../../support/createAppPage";
-import { clickButtons, waitForText } from "../../support/formActions";
+import { createDefaultDevice, LONG_DISPLAY_NAME } from "../../support/deviceFixtures";
+import { clickButtons, fillFields, waitForText } from "../../support/formActions";
+import { openDeviceTab } from "../../support/screenNavigation";
+import { createOfflineScene } from "../createOfflineScene";
 import type { Scene } from "../Scene";
 
-const LONG_DISPLAY_NAME = "Refrigeration maintenance, weekend shift";
-
-async function openMembers({ page, launchApp }: AppPage) {
-  const account = await createAccount();
-  const device = await createDevice(account);
-  await launchApp({ account });
-  await clickButtons(page, new RegExp(device.name));
-  await page.getByRole("tab", { name: "Members" }).click();
-  return { account, device };
+async function openMembers(appPage: AppPage) {
+  const fixture = await createDefaultDevice();
+  await openDeviceTab(appPage, "Members", fixture);
+  return fixture;
 }
 
-async function openSharedDeviceMembers(appPage: AppPage) {
+async function openMembersWithOperators(appPage: AppPage) {
   const { account, device } = await openMembers(appPage);
   const operator = await addOperator(account, device.id);
   await operator.api.POST("/api/v1/me/push-tokens", { body: { token: operator.email, platform: "ios" } });
@@ -24,7 +22,7 @@ async function openSharedDeviceMembers(appPage: AppPage) {
 }
 
 export const scenes: Scene[] = [
-  { name: "members-list", arrange: openSharedDeviceMembers },
+  { name: "members-list", arrange: openMembersWithOperators },
   {
     name: "members-empty",
     async arrange(appPage) {
@@ -47,14 +45,7 @@ export const scenes: Scene[] = [
       await waitForText(appPage.page, "Retry");
     },
   },
-  {
-    name: "members-phone-offline",
-    async arrange(appPage) {
-      await openSharedDeviceMembers(appPage);
-      await appPage.disconnectNetwork();
-      await waitForText(appPage.page, "No connection");
-    },
-  },
+  createOfflineScene("members-phone-offline", openMembersWithOperators),
   {
     name: "members-invite",
     async arrange(appPage) {
@@ -63,16 +54,33 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "members-invite-duplicate",
+    async arrange(appPage) {
+      const { account } = await openMembers(appPage);
+      await clickButtons(appPage.page, "Invite a member");
+      await fillFields(appPage.page, { "E-mail": account.email });
+      await clickButtons(appPage.page, "Send invitation");
+      await waitForText(appPage.page, "already a member");
+    },
+  },
+  {
+    name: "members-remove",
+    async arrange(appPage) {
+      await openMembersWithOperators(appPage);
+      await clickButtons(appPage.page, new RegExp(LONG_DISPLAY_NAME), "Remove member");
+    },
+  },
+  {
     name: "members-edit",
     async arrange(appPage) {
-      await openSharedDeviceMembers(appPage);
+      await openMembersWithOperators(appPage);
       await clickButtons(appPage.page, new RegExp(LONG_DISPLAY_NAME));
     },
   },
   {
     name: "members-transfer",
     async arrange(appPage) {
-      await openSharedDeviceMembers(appPage);
+      await openMembersWithOperators(appPage);
       await clickButtons(appPage.page, /Night shift/);
       await appPage.page.getByRole("radio", { name: "Owner" }).click();
     },

@@ -1,4 +1,5 @@
 import { createAccount } from "../../../support/backend";
+import { waitForText } from "../../support/formActions";
 import type { Scene } from "../Scene";
 
 export const scenes: Scene[] = [
@@ -8,11 +9,12 @@ export const scenes: Scene[] = [
       const account = await createAccount();
       await account.api.POST("/api/v1/auth/sign-out");
       await launchApp({ account });
-      await page.getByText("You’ve been signed out").waitFor();
+      await waitForText(page, "You’ve been signed out");
     },
   },
   {
     name: "shell-render-error",
+    expectsPageError: true,
     async arrange({ page, launchApp }) {
       await page.route("**/api/v1/devices", (route) =>
         route.fulfill({ json: { items: [{ id: "1", name: {}, activeAlarmCount: { toString: null } }] } }),

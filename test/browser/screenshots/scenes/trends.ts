@@ -1,6 +1,8 @@
 import type { AppPage } from "../../support/createAppPage";
-import { createColdRoom, createDeviceWithLongTexts, setPageHeight } from "../../support/dashboardSetup";
-import { openGuestRecordsTab, openRecordsTab } from "../../support/recordsSetup";
+import { createColdRoom, createDeviceWithLongTexts, getSeededDevice } from "../../support/deviceFixtures";
+import { waitForText } from "../../support/formActions";
+import { openDeviceTab, openGuestTab } from "../../support/screenNavigation";
+import { setPageHeight } from "../../support/setPageHeight";
 import type { Scene } from "../Scene";
 
 const READINGS_URL = "**/api/v1/channels/*/readings*";
@@ -14,7 +16,7 @@ function createChartScene(name: string, rangeLabel: string, act?: Scene["arrange
     name,
     beforeCapture: setPageHeight(844),
     async arrange(appPage) {
-      await openRecordsTab(appPage, "Trends");
+      await openDeviceTab(appPage, "Trends");
       await appPage.page.getByRole("radio", { name: rangeLabel }).click();
       await getChart(appPage).waitFor();
       await act?.(appPage);
@@ -33,12 +35,12 @@ export const scenes: Scene[] = [
   }),
   createChartScene("trends-phone-offline", "6 h", async ({ page, disconnectNetwork }) => {
     await disconnectNetwork();
-    await page.getByText(/^Last known/).waitFor();
+    await waitForText(page, /^Last known/);
   }),
   {
     name: "trends-guest",
     async arrange(appPage) {
-      await openGuestRecordsTab(appPage, "Trends");
+      await openGuestTab(appPage, "Trends");
       await getChart(appPage).waitFor();
     },
   },
@@ -46,7 +48,7 @@ export const scenes: Scene[] = [
     name: "trends-long-texts",
     beforeCapture: setPageHeight(844),
     async arrange(appPage) {
-      await openRecordsTab(appPage, "Trends", await createDeviceWithLongTexts());
+      await openDeviceTab(appPage, "Trends", await createDeviceWithLongTexts());
       await appPage.page.getByRole("button", { name: /^Channel:/ }).click();
       await appPage.page.getByRole("radio", { name: "Emergency compressor" }).last().click();
       await appPage.page.getByRole("slider", { name: /litres/ }).waitFor();
@@ -55,23 +57,30 @@ export const scenes: Scene[] = [
   {
     name: "trends-never-connected",
     async arrange(appPage) {
-      await openRecordsTab(appPage, "Trends", await createColdRoom({ online: false }));
-      await appPage.page.getByText("No readings in this period").waitFor();
+      await openDeviceTab(appPage, "Trends", await createColdRoom({ online: false }));
+      await waitForText(appPage.page, "No readings in this period");
     },
   },
   {
     name: "trends-loading",
     async arrange(appPage) {
       await appPage.page.route(READINGS_URL, () => undefined);
-      await openRecordsTab(appPage, "Trends");
+      await openDeviceTab(appPage, "Trends");
     },
   },
   {
     name: "trends-error",
     async arrange(appPage) {
       await appPage.page.route(READINGS_URL, (route) => route.abort());
-      await openRecordsTab(appPage, "Trends");
-      await appPage.page.getByText("Couldn’t load the chart").waitFor();
+      await openDeviceTab(appPage, "Trends");
+      await waitForText(appPage.page, "Couldn’t load the chart");
+    },
+  },
+  {
+    name: "trends-device-offline",
+    async arrange(appPage) {
+      await openDeviceTab(appPage, "Trends", await getSeededDevice("Pump house"));
+      await getChart(appPage).waitFor();
     },
   },
 ];

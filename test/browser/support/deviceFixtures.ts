@@ -1,9 +1,37 @@
+import { MAX_RULE_COUNT } from "../../../src/app/alarmRules/ruleFormValues";
 import type { Device } from "../../../src/protocol/api/types";
+import { createTemperatureRule } from "../../support/alarmSetup";
 import { createAccount, createDevice, getChannel, type TestUser } from "../../support/backend";
 import { createIrEntry, starChannel, updateChannel } from "../../support/channelSetup";
 import type { ModuleOptions } from "../../support/simulator";
-import type { AppPage } from "./createAppPage";
-import { clickButtons } from "./formActions";
+import { signInSeededOwner } from "./signInSeededOwner";
+
+export const LONG_DISPLAY_NAME = "Refrigeration maintenance, weekend shift";
+export const LONG_DEVICE_NAME = "North warehouse blast freezer, loading 2";
+export const LONG_CHANNEL_NAME = "Emergency compressor";
+
+/** A device, and the account that opens it. */
+export interface DeviceFixture {
+  readonly account: Pick<TestUser, "credentials">;
+  readonly device: Pick<Device, "name">;
+}
+
+export async function getSeededDevice(name = "Cold room 2"): Promise<DeviceFixture> {
+  return { account: await signInSeededOwner(), device: { name } };
+}
+
+/** Creates an account whose device has the default channels and no rules. */
+export async function createDefaultDevice(options: Parameters<typeof createDevice>[1] = {}) {
+  const account = await createAccount();
+  return { account, device: await createDevice(account, options) };
+}
+
+export async function createDeviceAtRuleLimit() {
+  const { account, device } = await createDefaultDevice();
+  for (let index = 0; index < MAX_RULE_COUNT; index++)
+    await createTemperatureRule(account, device, { threshold: 40 + index });
+  return { account, device };
+}
 
 /** Creates an account whose device has named outputs, a remote and favorites. */
 export async function createColdRoom(options: ModuleOptions = {}) {
@@ -26,10 +54,13 @@ export async function createColdRoom(options: ModuleOptions = {}) {
 
 /** Creates an account whose device has every text at its length limit, and every channel starred. */
 export async function createDeviceWithLongTexts() {
-  const account = await createAccount({ displayName: "Refrigeration maintenance, weekend shift" });
-  const name = "North warehouse blast freezer, loading 2";
-  const device = await createDevice(account, { name, profile: "coldRoom", reportOverrides: { temp: -21.5 } });
-  const texts = { name: "Emergency compressor", onText: "Recirculated", offText: "Disconnected" };
+  const account = await createAccount({ displayName: LONG_DISPLAY_NAME });
+  const device = await createDevice(account, {
+    name: LONG_DEVICE_NAME,
+    profile: "coldRoom",
+    reportOverrides: { temp: -21.5 },
+  });
+  const texts = { name: LONG_CHANNEL_NAME, onText: "Recirculated", offText: "Disconnected" };
   const changesByKind = {
     relay: { ...texts, linkedCtIndex: 0 },
     voltIn: texts,
@@ -41,32 +72,4 @@ export async function createDeviceWithLongTexts() {
   }
   await createIrEntry(account, device.id, texts);
   return { account, device };
-}
-
-export async function openFavorites({ page, launchApp }: AppPage, account: Pick<TestUser, "credentials">) {
-  await launchApp({ account });
-  await page.getByRole("tab", { name: "Favorites" }).click();
-}
-
-export async function openDashboard(
-  appPage: AppPage,
-  { account, device }: { account: Pick<TestUser, "credentials">; device: Pick<Device, "name"> },
-) {
-  await appPage.launchApp({ account });
-  await appPage.page.getByRole("button", { name: device.name }).first().click();
-  await appPage.page.getByText(/operated/).waitFor();
-}
-
-export async function openChannelEditor(appPage: AppPage, site: Parameters<typeof openDashboard>[1], name: string) {
-  await openDashboard(appPage, site);
-  await clickButtons(appPage.page, `Edit ${name}`);
-  await appPage.page.getByRole("textbox", { name: "Name" }).waitFor();
-}
-
-/** Returns a `beforeCapture` that makes the page tall enough to show a long screen without scrolling. */
-export function setPageHeight(height: number) {
-  return async ({ page }: AppPage) => {
-    await page.setViewportSize({ width: page.viewportSize()?.width ?? 390, height });
-    await page.evaluate(() => window.scrollTo(0, 0));
-  };
 }
