@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 // Expo's own fetch needs its native module. This selects the global one, which under Jest is Node's.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 // Tests run in one time zone on every machine. This one differs from UTC, and has 23- and 25-hour days.
@@ -37,7 +39,9 @@ function createUnitProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // Acceptance tests mostly wait, so two workers suit even two cores. More than four would starve their back end.
+  maxWorkers: Math.min(4, Math.max(2, availableParallelism() - 1)),
+  testTimeout: 120_000,
   projects: [
     createUnitProject("android"),
     createUnitProject("ios"),

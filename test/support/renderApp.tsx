@@ -10,7 +10,7 @@ import { MemoryStorage } from "./MemoryStorage";
 import { NetworkSwitch } from "./NetworkSwitch";
 import { getServerUrl } from "./serverUrls";
 import { createStorageItems, type InstallOptions } from "./storageItems";
-import { waitUntil } from "./waitUntil";
+import { WAIT_TIMEOUT_MS, waitUntil } from "./waitUntil";
 
 interface RenderAppOptions extends InstallOptions {
   readonly isOffline?: boolean;
@@ -20,7 +20,7 @@ interface RenderAppOptions extends InstallOptions {
   readonly pushGateway?: FakePushGateway;
 }
 
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
 
 // A real server sends events at any time, so the updates that they cause cannot be wrapped in act().
 beforeEach(() => {

@@ -6,6 +6,10 @@ import type { ComponentType } from "react";
 import { ServicesProvider } from "../../src/app/services/ServicesProvider";
 import type { ChannelState } from "../../src/protocol/api/types";
 import { ToastHost } from "../../src/ui/components/ToastHost";
+import { AccountDeleteScreen } from "../../src/ui/editors/account/AccountDeleteScreen";
+import { EmailConfirmScreen } from "../../src/ui/editors/account/EmailConfirmScreen";
+import { PasswordEditScreen } from "../../src/ui/editors/account/PasswordEditScreen";
+import { ProfileEditScreen } from "../../src/ui/editors/account/ProfileEditScreen";
 import { AlarmRuleEditScreen } from "../../src/ui/editors/alarmRules/AlarmRuleEditScreen";
 import { AlarmNoteEditScreen } from "../../src/ui/editors/alarms/AlarmNoteEditScreen";
 import { ChannelEditScreen } from "../../src/ui/editors/channels/ChannelEditScreen";
@@ -32,6 +36,7 @@ export interface ScreenOptions extends DeviceApiOptions {
 }
 
 const SCREENS = {
+  AccountDelete: AccountDeleteScreen,
   AlarmNoteEdit: AlarmNoteEditScreen,
   AlarmRuleEdit: AlarmRuleEditScreen,
   Alarms: AlarmListScreen,
@@ -39,9 +44,12 @@ const SCREENS = {
   Dashboard: () => <DashboardScreen deviceId="device-1" />,
   Device: DeviceTabs,
   Devices: DeviceListScreen,
+  EmailConfirm: EmailConfirmScreen,
   Export: ExportScreen,
   Favorites: FavoriteChannelsScreen,
   IrLearn: IrLearnScreen,
+  PasswordEdit: PasswordEditScreen,
+  ProfileEdit: ProfileEditScreen,
   Rules: () => <AlarmRuleListScreen deviceId="device-1" />,
 };
 const BLANK_ROUTE_NAMES = ["Start", "Home", "Device", "Devices", "AddDevice", "WifiSetup"];

@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } fr
 import { unwrapResponse } from "../../protocol/api/apiClient";
 import type { AlarmRule, Schemas } from "../../protocol/api/types";
 import { queryKeys } from "../query/queryKeys";
-import { refreshQueries } from "../query/refreshQueries";
+import { cacheSavedData } from "../query/refreshQueries";
 import { useServices } from "../services/ServicesProvider";
 
 export type RuleSettings = Pick<
@@ -65,12 +65,13 @@ function useRuleMutation<Variables>(mutationFn: (variables: Variables) => Promis
   });
 }
 
-function useUpdateCachedRules(): (deviceId: string, update: (rules: AlarmRule[]) => AlarmRule[]) => void {
+function useUpdateCachedRules(): (deviceId: string, update: (rules: AlarmRule[]) => AlarmRule[]) => Promise<void> {
   const { queryClient } = useServices();
   return (deviceId, update) => {
     const queryKey = queryKeys.alarmRules(deviceId);
-    queryClient.setQueryData<AlarmRule[]>(queryKey, (rules) => rules && update(rules));
-    void refreshQueries(queryClient, queryKey);
+    return cacheSavedData(queryClient, queryKey, () => {
+      queryClient.setQueryData<AlarmRule[]>(queryKey, (rules) => rules && update(rules));
+    });
   };
 }
 

@@ -1,12 +1,17 @@
 import type { AlarmRule, Channel, ChannelKind } from "../../protocol/api/types";
 import { isBinaryKind } from "../format/channelValues";
-import { formatNumberInput, type NumberConstraints, parseValidNumber, validateNumber } from "../forms/numberInput";
+import {
+  formatNumberInput,
+  MAX_MAGNITUDE,
+  type NumberConstraints,
+  parseValidNumber,
+  validateNumber,
+} from "../forms/numberInput";
 import type { FieldErrors } from "../forms/submitErrors";
 import type { RuleSettings } from "./alarmRuleQueries";
 
 export const MAX_RULE_COUNT = 20;
 
-const MAX_MAGNITUDE = 1e9;
 const NEW_RULE_TIMING = { holdSec: 60, repeatMin: 15 };
 // Most rules watch a sensor, so sensors come first.
 const KIND_ORDER: readonly ChannelKind[] = ["temp", "hum", "ct", "adc", "voltIn", "relay", "ir", "dac"];

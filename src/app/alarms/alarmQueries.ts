@@ -3,7 +3,7 @@ import { type InfiniteData, useInfiniteQuery, useMutation, type UseMutationResul
 import { unwrapResponse } from "../../protocol/api/apiClient";
 import type { Alarm, Schemas } from "../../protocol/api/types";
 import { queryKeys } from "../query/queryKeys";
-import { refreshQueries } from "../query/refreshQueries";
+import { cacheSavedData } from "../query/refreshQueries";
 import type { PagedQuery } from "../query/useNextPageRequest";
 import { useServices } from "../services/ServicesProvider";
 
@@ -46,13 +46,13 @@ function useAlarmMutation<Variables>(
   const { queryClient } = useServices();
   return useMutation({
     mutationFn,
-    onSuccess: (alarm) => {
-      queryClient.setQueriesData<InfiniteData<AlarmPage>>(
-        { queryKey: ALARM_PAGES_KEY },
-        (data) => data && { ...data, pages: data.pages.map((page) => replaceAlarm(page, alarm)) },
-      );
-      void refreshQueries(queryClient, queryKeys.alarms);
-    },
+    onSuccess: (alarm) =>
+      cacheSavedData(queryClient, queryKeys.alarms, () => {
+        queryClient.setQueriesData<InfiniteData<AlarmPage>>(
+          { queryKey: ALARM_PAGES_KEY },
+          (data) => data && { ...data, pages: data.pages.map((page) => replaceAlarm(page, alarm)) },
+        );
+      }),
   });
 }
 

@@ -1,9 +1,7 @@
-import dayjs from "dayjs";
-
 import type { Alarm, Schemas } from "../../protocol/api/types";
 import { attachUnits } from "../format/attachUnits";
 import { formatRecordedValue } from "../format/recordedValues";
-import { formatDateTime, formatElapsedTime, type Timestamp } from "../format/times";
+import { formatDateTime, formatElapsedTime, formatTimePhrase, type Timestamp } from "../format/times";
 import { formatAlarmTitle } from "./alarmTitles";
 
 const RECOVERY_TEXTS: Record<Alarm["kind"], string> = {
@@ -42,8 +40,7 @@ export function formatAlarmOutcome(alarm: Alarm): string | null {
 /** "Acknowledged by Night shift at 14:16". Null if nobody has acknowledged the alarm. */
 export function formatAcknowledgement({ ackAt, ackByName }: Alarm, now: Timestamp): string | null {
   if (ackAt === null) return null;
-  const preposition = dayjs(ackAt).isSame(now, "day") ? "at" : "on";
-  return `Acknowledged by ${ackByName} ${preposition} ${formatDateTime(ackAt, now)}`;
+  return `Acknowledged by ${ackByName} ${formatTimePhrase(ackAt, now)}`;
 }
 
 /** Null for an alarm without a threshold. */

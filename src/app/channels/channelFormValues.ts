@@ -1,4 +1,10 @@
-import { formatNumberInput, parseNumberInput, parseValidNumber, validateNumber } from "../forms/numberInput";
+import {
+  formatNumberInput,
+  MAX_MAGNITUDE,
+  parseNumberInput,
+  parseValidNumber,
+  validateNumber,
+} from "../forms/numberInput";
 import type { FieldErrors } from "../forms/submitErrors";
 import { normalizeText, validateText } from "../forms/textInput";
 import type { ChannelSettings, SettingName } from "./channelSettings";
@@ -7,7 +13,7 @@ export const MAX_CHANNEL_NAME_LENGTH = 20;
 export const MAX_STATE_TEXT_LENGTH = 12;
 export const MAX_UNIT_LENGTH = 8;
 const MAX_CT_THRESHOLD_AMPERES = 1000;
-const SCALE_RANGE = { min: -1e9, max: 1e9 };
+const SCALE_RANGE = { min: -MAX_MAGNITUDE, max: MAX_MAGNITUDE };
 
 /** A number field holds its text as typed. */
 export type ChannelFormValues = {

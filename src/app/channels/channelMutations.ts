@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { unwrapResponse } from "../../protocol/api/apiClient";
 import type { Channel, Schemas } from "../../protocol/api/types";
-import { refreshDevice } from "../deviceSetup/deviceMutations";
+import { refreshDevice } from "../devices/refreshDevice";
 import { useServices } from "../services/ServicesProvider";
 import type { ChannelSettings } from "./channelSettings";
 import type { IrSlot } from "./irCodes";

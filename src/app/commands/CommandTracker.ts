@@ -19,6 +19,7 @@ const MAX_POLL_COUNT = 12;
 
 export interface CommandServices {
   readonly api: Services["api"];
+  readonly serverClock: Services["serverClock"];
   readonly liveConnection: Pick<Services["liveConnection"], "connection" | "subscribeToCommands">;
 }
 

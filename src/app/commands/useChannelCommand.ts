@@ -1,6 +1,7 @@
-import { type MutationKey, useMutation, useMutationState } from "@tanstack/react-query";
+import { type MutationKey, useMutation } from "@tanstack/react-query";
 
 import type { Channel, Command } from "../../protocol/api/types";
+import { removeRetainedMutations, useRetainedMutationState } from "../query/retainedMutations";
 import { useServices } from "../services/ServicesProvider";
 import type { CommandFailure, CommandOutcome } from "./CommandOutcome";
 import { sendCommand } from "./sendCommand";
@@ -19,9 +20,9 @@ export function getCommandType({ kind }: Channel): Command["type"] {
 
 /** The state is in the mutation cache, so every screen that shows the channel has the same one. */
 export function useChannelCommandState(channelId: string): ChannelCommandState {
-  const latestState = useMutationState({ filters: { mutationKey: getMutationKey(channelId) } }).at(-1);
-  if (latestState?.status === "pending") return { pendingValue: latestState.variables as number };
-  const outcome = latestState?.data as CommandOutcome | undefined;
+  const latestState = useRetainedMutationState<CommandOutcome, number>(getMutationKey(channelId));
+  if (latestState?.status === "pending") return { pendingValue: latestState.variables };
+  const outcome = latestState?.data;
   return outcome?.status === "done" ? {} : { failure: outcome };
 }
 
@@ -45,8 +46,7 @@ export function useSendChannelCommand(
 
   return (value) => {
     if (services.queryClient.isMutating({ mutationKey }) > 0) return;
-    const mutationCache = services.queryClient.getMutationCache();
-    mutationCache.findAll({ mutationKey }).forEach((mutation) => mutationCache.remove(mutation));
+    removeRetainedMutations(services.queryClient, mutationKey);
     mutate(value);
   };
 }

@@ -1,7 +1,8 @@
-import { type QueryClient, useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { unwrapResponse } from "../../protocol/api/apiClient";
 import type { Device, Schemas } from "../../protocol/api/types";
+import { refreshDevice } from "../devices/refreshDevice";
 import { queryKeys } from "../query/queryKeys";
 import { refreshQueries } from "../query/refreshQueries";
 import { useServices } from "../services/ServicesProvider";
@@ -34,11 +35,4 @@ export function useRemoveDevice({ id, role }: Device): UseMutationResult<unknown
         : api.DELETE("/api/v1/devices/{id}/members/{userId}", { params: { path: { id, userId } } }),
     onSuccess: () => refreshQueries(queryClient, queryKeys.devices),
   });
-}
-
-export async function refreshDevice(queryClient: QueryClient, deviceId: string): Promise<void> {
-  await Promise.all([
-    refreshQueries(queryClient, queryKeys.device(deviceId)),
-    refreshQueries(queryClient, queryKeys.devices),
-  ]);
 }

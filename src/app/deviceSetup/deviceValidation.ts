@@ -16,8 +16,9 @@ export function normalizeSerial(text: string): string {
 
 export function validateSerial(text: string): string | undefined {
   const serial = normalizeSerial(text);
-  const isValid = serial.length === SERIAL_LENGTH && /^[0-9A-F]+$/.test(serial);
-  return isValid ? undefined : `The serial has ${SERIAL_LENGTH} characters: 0–9 and A–F.`;
+  const invalidCharacter = /[^0-9A-F]/u.exec(serial)?.[0];
+  if (invalidCharacter) return `A serial has no “${invalidCharacter}”, only the digits 0–9 and the letters A–F.`;
+  return serial.length === SERIAL_LENGTH ? undefined : `The serial has ${SERIAL_LENGTH} characters: 0–9 and A–F.`;
 }
 
 export function validatePairingCode(code: string): string | undefined {

@@ -3,7 +3,6 @@ import { useCallback } from "react";
 
 import { unwrapResponse } from "../../protocol/api/apiClient";
 import type { Device, DeviceSummary } from "../../protocol/api/types";
-import { applyDeviceState, applyDeviceStatus } from "../live/applyDeviceState";
 import { queryKeys } from "../query/queryKeys";
 import type { Services } from "../services/createServices";
 import { useServices } from "../services/ServicesProvider";
@@ -29,12 +28,12 @@ export function useDeviceQueries(deviceIds: readonly string[]): UseQueryResult<D
 
 export async function fetchDevices({ api, liveConnection }: Services): Promise<DeviceSummary[]> {
   const { items } = await unwrapResponse(api.GET("/api/v1/devices"));
-  return items.map((device) => applyDeviceStatus(device, liveConnection.getLatestDeviceState(device.id)));
+  return liveConnection.deviceStates.mergeDevices(items);
 }
 
 async function fetchDevice({ api, liveConnection }: Services, deviceId: string): Promise<Device> {
   const device = await unwrapResponse(api.GET("/api/v1/devices/{id}", { params: { path: { id: deviceId } } }));
-  return applyDeviceState(device, liveConnection.getLatestDeviceState(deviceId));
+  return liveConnection.deviceStates.mergeDevice(device);
 }
 
 function useDeviceQueryOptions(): (deviceId: string) => UseQueryOptions<Device> {

@@ -11,11 +11,6 @@ const POLL_INTERVAL_MS = 1000;
 
 export type ExportJob = Schemas["ExportResponse"];
 
-export interface ExportOptions {
-  readonly kind: ExportJob["kind"];
-  readonly dateRange: LocalDateRange;
-}
-
 /** The phone's IANA time zone, such as "Europe/Berlin". */
 export function getTimeZone(): string {
   return Intl.DateTimeFormat().resolvedOptions().timeZone;
@@ -25,14 +20,14 @@ export function isUnfinished({ status }: ExportJob): boolean {
   return status === "pending" || status === "running";
 }
 
-export function useCreateExport(deviceId: string): UseMutationResult<ExportJob, Error, ExportOptions> {
-  const { api } = useServices();
-  return useMutation({
-    mutationFn: ({ kind, dateRange }) => {
-      const body = { kind, timeZone: getTimeZone(), ...convertToTimeRange(dateRange) };
-      return unwrapResponse(api.POST("/api/v1/devices/{id}/exports", { params: { path: { id: deviceId } }, body }));
-    },
-  });
+export function createExportJob(
+  api: ApiClient,
+  deviceId: string,
+  kind: ExportJob["kind"],
+  dateRange: LocalDateRange,
+): Promise<ExportJob> {
+  const body = { kind, timeZone: getTimeZone(), ...convertToTimeRange(dateRange) };
+  return unwrapResponse(api.POST("/api/v1/devices/{id}/exports", { params: { path: { id: deviceId } }, body }));
 }
 
 /** Polls `createdJob` until it has finished. */

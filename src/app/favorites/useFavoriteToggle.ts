@@ -3,7 +3,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import type { Channel } from "../../protocol/api/types";
 import { getErrorMessage } from "../errors/errorMessages";
 import { queryKeys } from "../query/queryKeys";
-import { refreshQueries } from "../query/refreshQueries";
+import { cacheSavedData } from "../query/refreshQueries";
 import { useServices } from "../services/ServicesProvider";
 import { useSession } from "../session/useSession";
 import { getFavoritesQueryOptions } from "./favoriteQueries";
@@ -44,13 +44,13 @@ export function useFavoriteToggle(
         ? api.PUT("/api/v1/me/favorites/{id}", options)
         : api.DELETE("/api/v1/me/favorites/{id}", options);
     },
-    onSuccess: (_response, isFavorite) => {
-      queryClient.setQueryData(queryOptions.queryKey, (favorites = []) => {
-        const otherFavorites = favorites.filter(({ channelId }) => channelId !== id);
-        return isFavorite ? [...otherFavorites, { deviceId, channelId: id }] : otherFavorites;
-      });
-      void refreshQueries(queryClient, queryKeys.favorites);
-    },
+    onSuccess: (_response, isFavorite) =>
+      cacheSavedData(queryClient, queryKeys.favorites, () => {
+        queryClient.setQueryData(queryOptions.queryKey, (favorites = []) => {
+          const otherFavorites = favorites.filter(({ channelId }) => channelId !== id);
+          return isFavorite ? [...otherFavorites, { deviceId, channelId: id }] : otherFavorites;
+        });
+      }),
     onError: (error) => onFailure({ title: "Favorites not changed", message: getErrorMessage(error), tone: "danger" }),
   });
 

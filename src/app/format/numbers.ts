@@ -18,5 +18,5 @@ export function appendUnit(text: string, unit: string): string {
 
 /** "1 alarm", "2 alarms". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${String(count)} ${count === 1 ? singular : plural}`;
+  return `${count} ${count === 1 ? singular : plural}`;
 }

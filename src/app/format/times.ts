@@ -24,6 +24,11 @@ export function formatDateTime(timestamp: Timestamp, now: Timestamp): string {
   return `${formatDate(timestamp, now)}, ${formatTime(timestamp)}`;
 }
 
+/** "at 14:05" on the day of `now`, otherwise "on 6 Jan, 14:05". */
+export function formatTimePhrase(timestamp: Timestamp, now: Timestamp): string {
+  return `${dayjs(timestamp).isSame(now, "day") ? "at" : "on"} ${formatDateTime(timestamp, now)}`;
+}
+
 /** "Today", "Yesterday" or "Wed 6 Jan". */
 export function formatDay(timestamp: Timestamp, now: Timestamp): string {
   const date = dayjs(timestamp);
@@ -36,7 +41,7 @@ export function formatDay(timestamp: Timestamp, now: Timestamp): string {
 export function formatRelativeTime(timestamp: Timestamp, now: Timestamp): string {
   const elapsedMinutes = dayjs(now).diff(timestamp, "minute");
   if (elapsedMinutes < 1) return "just now";
-  if (elapsedMinutes < 60) return `${String(elapsedMinutes)} min ago`;
+  if (elapsedMinutes < 60) return `${elapsedMinutes} min ago`;
   return formatDateTime(timestamp, now);
 }
 
@@ -54,7 +59,7 @@ export function formatDuration(durationSeconds: number): string {
   return parts
     .slice(firstIndex, firstIndex + 2)
     .filter(({ count }) => count > 0)
-    .map(({ count, unit }) => `${String(count)} ${unit}`)
+    .map(({ count, unit }) => `${count} ${unit}`)
     .join(" ");
 }
 

@@ -1,5 +1,8 @@
 import { formatNumber } from "../format/numbers";
 
+/** The server's limit for a threshold, a deadband or the end of a scale. */
+export const MAX_MAGNITUDE = 1e9;
+
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 // The true minus that the app displays, and the dashes that smart punctuation makes of a hyphen.
 const LEADING_MINUS_PATTERN = /^[-\u2212\u2013\u2014]\s*/;

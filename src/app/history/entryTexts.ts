@@ -1,5 +1,6 @@
 import type { HistoryEntry, Schemas } from "../../protocol/api/types";
 import { formatAlarmTitle } from "../alarms/alarmTitles";
+import { IR_SLOT_LABELS } from "../channels/irCodes";
 import { formatRecordedValue } from "../format/recordedValues";
 import { formatDateTime, formatElapsedTime } from "../format/times";
 import { formatCommandAction, formatCommandResult } from "./commandTexts";
@@ -12,8 +13,6 @@ export interface EntryTexts {
 }
 
 type TextParts = readonly [title: string, detail?: string | null];
-
-const SLOT_NAMES: Record<Schemas["IrSlot"], string> = { on: "On", off: "Off", toggle: "Toggle" };
 
 const CLEAR_REASON_TEXTS: Record<Schemas["AlarmClearReason"], string> = {
   normal: "Back to normal",
@@ -77,7 +76,7 @@ function formatSeconds(durationSec: number): string {
 
 function formatCodeName(entry: HistoryEntry): string {
   const { slot } = entry.details;
-  return `${getChannelName(entry)}: ${slot ? SLOT_NAMES[slot] : "Remote"} code`;
+  return `${getChannelName(entry)}: ${slot ? IR_SLOT_LABELS[slot] : "Remote"} code`;
 }
 
 function formatTerms({ channel, details }: HistoryEntry): string {

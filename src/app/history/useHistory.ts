@@ -2,6 +2,7 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 
 import { unwrapResponse } from "../../protocol/api/apiClient";
 import type { Schemas } from "../../protocol/api/types";
+import { MEMORY_ONLY_OPTIONS } from "../query/persistedQueries";
 import { queryKeys } from "../query/queryKeys";
 import type { PagedQuery } from "../query/useNextPageRequest";
 import { useServices } from "../services/ServicesProvider";
@@ -31,5 +32,6 @@ export function useHistory(
     enabled: isLive,
     // Loading a page clears an invalidation, so the list must refetch whenever it becomes live again.
     staleTime: 0,
+    ...((channelId || dateRange) && MEMORY_ONLY_OPTIONS),
   });
 }

@@ -1,16 +1,17 @@
-import type { QueryClient } from "@tanstack/react-query";
+import type { Query, QueryClient } from "@tanstack/react-query";
 
-import type { Command } from "../../protocol/api/types";
+import { isTransientError } from "../../protocol/api/ApiError";
+import type { Command, LiveEvents } from "../../protocol/api/types";
 import { openLiveChannel } from "../../protocol/live/openLiveChannel";
 import { subscribeToForeground } from "../lifecycle/subscribeToForeground";
+import { queryKeys } from "../query/queryKeys";
+import { refreshQueries } from "../query/refreshQueries";
 import { Store } from "../services/Store";
 import type { SessionManager } from "../session/SessionManager";
-import type { DeviceStateEvent } from "./applyDeviceState";
-import { cacheDeviceState, refreshResource } from "./cacheUpdates";
-
-export type Connection =
-  /** "connecting" lasts from a launch, resume or sign-in to the first success or failure. */
-  { readonly status: "connecting" | "offline" } | { readonly status: "live"; readonly liveSince: number };
+import type { ServerClock } from "../time/ServerClock";
+import type { Connection } from "./Connection";
+import { DeviceStateCache } from "./DeviceStateCache";
+import { getResourceKeys } from "./getResourceKeys";
 
 const CONNECTING: Connection = { status: "connecting" };
 const OFFLINE: Connection = { status: "offline" };
@@ -18,8 +19,8 @@ const OFFLINE: Connection = { status: "offline" };
 /** Keeps the query cache current while the app is in the foreground and has a session. */
 export class LiveConnection {
   readonly connection = new Store<Connection>(CONNECTING);
+  readonly deviceStates: DeviceStateCache;
 
-  private readonly latestDeviceStates = new Map<string, DeviceStateEvent>();
   private readonly commandListeners = new Set<(command: Command) => void>();
   private closeChannel: (() => void) | undefined;
   private channelToken: string | undefined;
@@ -29,7 +30,10 @@ export class LiveConnection {
     private readonly apiUrl: string,
     private readonly sessionManager: SessionManager,
     private readonly queryClient: QueryClient,
-  ) {}
+    private readonly serverClock: ServerClock,
+  ) {
+    this.deviceStates = new DeviceStateCache(queryClient, this.connection);
+  }
 
   start(): () => void {
     const unsubscribeFromSession = this.sessionManager.session.subscribe(() => this.updateChannel());
@@ -43,11 +47,6 @@ export class LiveConnection {
       unsubscribeFromForeground();
       this.setChannelToken(undefined);
     };
-  }
-
-  /** An event can overtake a response, so every device response is merged with this. */
-  getLatestDeviceState(deviceId: string): DeviceStateEvent | undefined {
-    return this.latestDeviceStates.get(deviceId);
   }
 
   /** Reports the creation and each status change of every user's commands. */
@@ -64,7 +63,7 @@ export class LiveConnection {
     if (token === this.channelToken) return;
     this.channelToken = token;
     this.closeChannel?.();
-    this.latestDeviceStates.clear();
+    this.deviceStates.clear();
     this.connection.set(CONNECTING);
     this.closeChannel = token === undefined ? undefined : this.openChannel(token);
   }
@@ -74,23 +73,38 @@ export class LiveConnection {
       apiUrl: this.apiUrl,
       token,
       eventHandlers: {
-        deviceState: (event) => this.handleDeviceState(event),
+        heartbeat: (event) => this.handleHeartbeat(event),
+        deviceState: (event) => this.deviceStates.addEvent(event),
         command: (command) => this.commandListeners.forEach((listener) => listener(command)),
-        invalidate: (event) => refreshResource(this.queryClient, event),
+        invalidate: (event) => this.handleInvalidation(event),
       },
-      onLive: () => {
-        this.connection.set({ status: "live", liveSince: Date.now() });
-        refreshResource(this.queryClient, { resource: "all", deviceId: null });
-      },
+      onLive: () => this.resynchronizeCache(),
       onOffline: () => this.connection.set(OFFLINE),
       onUnauthorized: () => this.sessionManager.expireSession(),
     });
   }
 
-  private handleDeviceState(event: DeviceStateEvent): void {
-    const latestEvent = this.latestDeviceStates.get(event.deviceId);
-    if (latestEvent && latestEvent.status.revision > event.status.revision) return;
-    this.latestDeviceStates.set(event.deviceId, event);
-    cacheDeviceState(this.queryClient, event);
+  private handleHeartbeat({ serverTime }: LiveEvents["heartbeat"]): void {
+    this.serverClock.addSample(serverTime);
+    void this.queryClient.refetchQueries({ type: "active", fetchStatus: "idle", predicate: hasFailedRefetch });
   }
+
+  private handleInvalidation({ resource, deviceId }: LiveEvents["invalidate"]): void {
+    if (resource === "all") this.resynchronizeCache();
+    else void refreshQueries(this.queryClient, ...getResourceKeys(resource, deviceId ?? ""));
+  }
+
+  /** Events may have been missed, so no earlier result or request counts as fresh. */
+  private resynchronizeCache(): void {
+    const cancellation = this.queryClient.cancelQueries();
+    this.deviceStates.clear();
+    const queries = this.queryClient.getQueryCache().getAll();
+    const earlierUpdateTimes = new Set(queries.map(({ state }) => state.dataUpdatedAt));
+    this.connection.set({ status: "live", earlierUpdateTimes });
+    void cancellation.then(() => refreshQueries(this.queryClient, queryKeys.all));
+  }
+}
+
+function hasFailedRefetch({ state }: Query): boolean {
+  return state.data !== undefined && isTransientError(state.error);
 }

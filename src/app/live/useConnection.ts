@@ -1,9 +1,7 @@
-import type { UseQueryResult } from "@tanstack/react-query";
-
 import { useDevice } from "../devices/deviceQueries";
 import { useServices } from "../services/ServicesProvider";
 import { useStore } from "../services/Store";
-import type { Connection } from "./LiveConnection";
+import { type Connection, isFresh, type QueryOutcome } from "./Connection";
 
 export interface DeviceConnection {
   /** The phone's connection to the server. */
@@ -21,19 +19,18 @@ export function useConnection(): Connection {
 }
 
 /** Whether a query's data arrived over the current connection. */
-export function useIsFresh({ isSuccess, dataUpdatedAt }: Pick<UseQueryResult, "isSuccess" | "dataUpdatedAt">): boolean {
-  const connection = useConnection();
-  return connection.status === "live" && isSuccess && dataUpdatedAt >= connection.liveSince;
+export function useIsFresh(query: QueryOutcome): boolean {
+  return isFresh(useConnection(), query);
 }
 
 export function useDeviceConnection(deviceId: string): DeviceConnection {
   const connection = useConnection();
-  const { data: device, dataUpdatedAt, isSuccess } = useDevice(deviceId);
-  const isFresh = useIsFresh({ isSuccess, dataUpdatedAt });
+  const query = useDevice(deviceId);
+  const isDeviceFresh = isFresh(connection, query);
   return {
     status: connection.status,
-    lastUpdatedAt: dataUpdatedAt,
-    isFresh,
-    canControl: isFresh && device?.online === true,
+    lastUpdatedAt: query.dataUpdatedAt,
+    isFresh: isDeviceFresh,
+    canControl: query.data?.online === true && isDeviceFresh,
   };
 }

@@ -40,11 +40,7 @@ export function useAcceptInvitation({ id }: Invitation): UseMutationResult<unkno
   const { api, queryClient } = useServices();
   return useMutation({
     mutationFn: () => api.POST("/api/v1/invitations/{id}/accept", { params: { path: { id } } }),
-    onSuccess: () =>
-      Promise.all([
-        refreshQueries(queryClient, queryKeys.devices),
-        refreshQueries(queryClient, queryKeys.receivedInvitations),
-      ]),
+    onSuccess: () => refreshQueries(queryClient, queryKeys.devices, queryKeys.receivedInvitations),
   });
 }
 
@@ -53,10 +49,6 @@ export function useDeleteInvitation({ id, deviceId }: Invitation): UseMutationRe
   const { api, queryClient } = useServices();
   return useMutation({
     mutationFn: () => api.DELETE("/api/v1/invitations/{id}", { params: { path: { id } } }),
-    onSuccess: () =>
-      Promise.all([
-        refreshQueries(queryClient, queryKeys.deviceInvitations(deviceId)),
-        refreshQueries(queryClient, queryKeys.receivedInvitations),
-      ]),
+    onSuccess: () => refreshQueries(queryClient, queryKeys.deviceInvitations(deviceId), queryKeys.receivedInvitations),
   });
 }

@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } fr
 
 import { unwrapResponse } from "../../protocol/api/apiClient";
 import type { Member, Schemas } from "../../protocol/api/types";
-import { refreshDevice } from "../deviceSetup/deviceMutations";
+import { refreshDevice } from "../devices/refreshDevice";
 import { queryKeys } from "../query/queryKeys";
 import { refreshQueries } from "../query/refreshQueries";
 import { useServices } from "../services/ServicesProvider";

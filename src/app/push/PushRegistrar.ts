@@ -3,7 +3,7 @@ import { storageKeys } from "../../storage/storageKeys";
 import { StoredValue } from "../../storage/StoredValue";
 import { reportUnexpectedError } from "../errors/reportUnexpectedError";
 import { subscribeToForeground } from "../lifecycle/subscribeToForeground";
-import type { Connection } from "../live/LiveConnection";
+import type { Connection } from "../live/Connection";
 import type { Adapters } from "../services/Adapters";
 import { RetryingTask } from "../services/RetryingTask";
 import { Store } from "../services/Store";
@@ -37,6 +37,7 @@ export class PushRegistrar {
   start(): () => void {
     const unsubscribeFunctions = [
       this.sessionManager.session.subscribe(() => void this.task.run()),
+      this.permission.subscribe(() => void this.task.run()),
       this.adapters.pushGateway.onTokenRotation(() => void this.task.run()),
       // The system cannot issue a token while the phone is offline.
       this.connection.subscribe(() => {
@@ -82,7 +83,8 @@ export class PushRegistrar {
       return;
     }
     await this.adapters.pushGateway.register(pushToken);
-    await api.POST("/api/v1/me/push-tokens", { body: pushToken });
+    const notificationsAllowed = this.permission.get() === "granted";
+    await api.POST("/api/v1/me/push-tokens", { body: { ...pushToken, notificationsAllowed } });
 
     const previousToken = (await this.storedToken.read())?.token;
     if (previousToken && previousToken !== pushToken.token) {

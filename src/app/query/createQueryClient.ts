@@ -1,9 +1,9 @@
 import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
 
-import { ApiError } from "../../protocol/api/ApiError";
+import { isTransientError } from "../../protocol/api/ApiError";
 import type { CrashReporter } from "../../protocol/crash/CrashReporter";
 import { reportUnexpectedError } from "../errors/reportUnexpectedError";
-import { PERSISTED_RESOURCES } from "./queryKeys";
+import { PERSISTED_RESOURCES } from "./persistedQueries";
 
 const STALE_TIME_MS = 30_000;
 const MAX_QUERY_RETRY_COUNT = 2;
@@ -17,8 +17,7 @@ export function createQueryClient(crashReporter: CrashReporter): QueryClient {
       queries: {
         networkMode: "always",
         staleTime: STALE_TIME_MS,
-        retry: (failureCount, error) =>
-          failureCount < MAX_QUERY_RETRY_COUNT && error instanceof ApiError && error.isTransient,
+        retry: (failureCount, error) => failureCount < MAX_QUERY_RETRY_COUNT && isTransientError(error),
         retryDelay: (failureCount) => RETRY_DELAY_MS * 2 ** failureCount,
         // The live connection refetches on resume.
         refetchOnWindowFocus: false,

@@ -3,6 +3,7 @@
  * live events and the offline cache match by prefix.
  */
 export const queryKeys = {
+  all: [],
   currentUser: ["currentUser"],
   ownedDevices: ["ownedDevices"],
   favorites: ["favorites"],
@@ -19,15 +20,3 @@ export const queryKeys = {
   command: (commandId: string) => ["command", commandId] as const,
   export: (exportId: string) => ["export", exportId] as const,
 } as const;
-
-/** The first key elements of the resources that are shown offline. */
-export const PERSISTED_RESOURCES: readonly unknown[] = [
-  "currentUser",
-  "favorites",
-  "devices",
-  "device",
-  "alarms",
-  "alarmRules",
-  "members",
-  "sparklines",
-];

@@ -4,8 +4,8 @@ import { useEffect, useState } from "react";
 export type PagedQuery<Page = unknown> = UseInfiniteQueryResult<InfiniteData<Page>>;
 
 /**
- * Returns a function that requests one more page. The request waits for a running refetch, and is repeated if a live
- * event cancels it. `fetchNextPage` alone would discard that refetch, or be lost.
+ * Returns a function that requests one more page. The request waits for a running refetch, and is repeated if a
+ * reconnect cancels it. `fetchNextPage` alone would discard that refetch, or be lost.
  */
 export function useNextPageRequest(query: PagedQuery): () => void {
   const { data, dataUpdatedAt, hasNextPage, isFetching, isError, fetchNextPage } = query;

@@ -7,6 +7,7 @@ import { PushRegistrar } from "../push/PushRegistrar";
 import { createQueryClient } from "../query/createQueryClient";
 import { OfflineCache } from "../query/OfflineCache";
 import { SessionManager } from "../session/SessionManager";
+import { ServerClock } from "../time/ServerClock";
 import type { Adapters } from "./Adapters";
 
 export interface Services extends Adapters {
@@ -14,6 +15,7 @@ export interface Services extends Adapters {
   readonly queryClient: QueryClient;
   readonly sessionManager: SessionManager;
   readonly liveConnection: LiveConnection;
+  readonly serverClock: ServerClock;
   readonly pushRegistrar: PushRegistrar;
   readonly localChannelTexts: LocalChannelTexts;
 }
@@ -22,13 +24,15 @@ export function createServices(adapters: Adapters): Services {
   const { apiUrl, storage, crashReporter } = adapters;
   const queryClient = createQueryClient(crashReporter);
   const sessionManager = new SessionManager(adapters, new OfflineCache(queryClient, storage, crashReporter));
-  const liveConnection = new LiveConnection(apiUrl, sessionManager, queryClient);
+  const serverClock = new ServerClock();
+  const liveConnection = new LiveConnection(apiUrl, sessionManager, queryClient, serverClock);
   return {
     ...adapters,
     api: sessionManager.api,
     queryClient,
     sessionManager,
     liveConnection,
+    serverClock,
     pushRegistrar: new PushRegistrar(adapters, sessionManager, liveConnection.connection),
     localChannelTexts: new LocalChannelTexts(storage),
   };

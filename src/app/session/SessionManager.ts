@@ -47,8 +47,9 @@ export class SessionManager {
 
   /** Takes the response of a sign-up, a sign-in or a code verification. */
   async signIn(credentials: Credentials): Promise<void> {
-    await this.accountCredentials.write(credentials);
     await this.offlineCache.clear();
+    // With full storage the session lasts until the app ends, and its alarm pushes continue after that.
+    await this.accountCredentials.write(credentials).catch(this.reportStorageError);
     await this.openSession("signedIn", credentials);
   }
 
@@ -57,7 +58,7 @@ export class SessionManager {
     if (this.session.get().credentials) return;
     const credentials =
       (await this.guestCredentials.read()) ?? (await unwrapResponse(this.api.POST("/api/v1/auth/guest")));
-    await this.guestCredentials.write(credentials);
+    await this.guestCredentials.write(credentials).catch(this.reportStorageError);
     // A sign-in can finish while the guest request is in flight.
     if (!this.session.get().credentials) await this.openSession("guest", credentials);
   }
@@ -69,7 +70,7 @@ export class SessionManager {
       this.closeSession({ status: "signedOut" }),
       this.accountCredentials.remove(),
       status === "signedIn" && this.signOutQueue.addToken(credentials.token),
-    ]);
+    ]).catch(this.reportStorageError);
   }
 
   /** Ends in a sign-out. The live channel can see the revoked token before the response arrives. */

@@ -11,11 +11,12 @@ import { RetryingTask } from "../services/RetryingTask";
  * account that signed out while offline would go on sending its alarms to this phone.
  */
 export class SignOutQueue {
-  private readonly tokens: StoredValue<string[]>;
+  private readonly tokens = new Set<string>();
+  private readonly storedTokens: StoredValue<string[]>;
   private readonly task: RetryingTask;
 
   constructor(private readonly adapters: Adapters) {
-    this.tokens = new StoredValue(adapters.storage, storageKeys.pendingSignOuts);
+    this.storedTokens = new StoredValue(adapters.storage, storageKeys.pendingSignOuts);
     this.task = new RetryingTask(
       () => this.revokeTokens(),
       (error) => reportUnexpectedError(adapters.crashReporter, error, "storage"),
@@ -27,19 +28,22 @@ export class SignOutQueue {
     return () => this.task.stop();
   }
 
+  /** Rejects if the token cannot be stored. It is then still revoked, unless the app ends first. */
   async addToken(token: string): Promise<void> {
-    await this.tokens.write([...(await this.readTokens()), token]);
-    void this.task.run();
+    this.tokens.add(token);
+    await this.saveTokens().finally(() => void this.task.run());
   }
 
-  private async readTokens(): Promise<string[]> {
-    return (await this.tokens.read()) ?? [];
+  private saveTokens(): Promise<void> {
+    return this.tokens.size > 0 ? this.storedTokens.write([...this.tokens]) : this.storedTokens.remove();
   }
 
   private async revokeTokens(): Promise<void> {
-    for (const token of await this.readTokens()) {
+    for (const token of (await this.storedTokens.read()) ?? []) this.tokens.add(token);
+    for (const token of this.tokens) {
       await this.revokeToken(token);
-      await this.tokens.write((await this.readTokens()).filter((pendingToken) => pendingToken !== token));
+      this.tokens.delete(token);
+      await this.saveTokens();
     }
   }
 

@@ -1,10 +1,10 @@
-import { useCurrentTime } from "./useCurrentTime";
+import { usePhoneTime } from "./usePhoneTime";
 
 const TICK_INTERVAL_MS = 500;
 
-/** Returns the whole seconds that remain, from `durationSeconds` to 0. `startedAt` is in epoch milliseconds. */
+/** Returns the whole seconds that remain, from `durationSeconds` to 0. `startedAt` is a value of `Date.now()`. */
 export function useCountdown(startedAt: number, durationSeconds: number): number {
-  const now = useCurrentTime(TICK_INTERVAL_MS);
+  const now = usePhoneTime(TICK_INTERVAL_MS);
   const elapsedSeconds = Math.max(0, Math.floor((now - startedAt) / 1000));
   return Math.max(0, durationSeconds - elapsedSeconds);
 }

@@ -1,24 +1,8 @@
-import { useEffect, useState } from "react";
+import { useServices } from "../services/ServicesProvider";
+import { useStore } from "../services/Store";
+import { usePhoneTime } from "./usePhoneTime";
 
-import { subscribeToForeground } from "../lifecycle/subscribeToForeground";
-
-const DEFAULT_INTERVAL_MS = 15_000;
-
-/** Returns milliseconds since the epoch, updated every `intervalMs` and on resume. */
-export function useCurrentTime(intervalMs = DEFAULT_INTERVAL_MS): number {
-  const [currentTime, setCurrentTime] = useState(Date.now);
-
-  useEffect(() => {
-    const updateTime = (): void => {
-      setCurrentTime(Date.now());
-    };
-    const timer = setInterval(updateTime, intervalMs);
-    const unsubscribe = subscribeToForeground(updateTime);
-    return () => {
-      clearInterval(timer);
-      unsubscribe();
-    };
-  }, [intervalMs]);
-
-  return currentTime;
+/** Returns epoch milliseconds on the server's clock, which is the clock of every timestamp in a response. */
+export function useCurrentTime(): number {
+  return usePhoneTime() + useStore(useServices().serverClock.phoneOffsetMs);
 }

@@ -5,7 +5,7 @@ import type { Channel, ChannelKind } from "../../protocol/api/types";
 import { queryKeys } from "../query/queryKeys";
 import { useServices } from "../services/ServicesProvider";
 import { buildTrend, type Trend } from "./buildTrend";
-import { getTrendWindow, type TrendPeriod } from "./trendWindows";
+import { getTrendWindow, type TrendPeriod, type TrendWindow } from "./trendWindows";
 
 const RECORDED_KINDS: readonly ChannelKind[] = ["temp", "hum", "ct", "adc"];
 // No live event announces a reading.
@@ -21,17 +21,16 @@ export function listRecordedChannels(channels: readonly Channel[]): Channel[] {
 
 /** The key holds the period and not its window, so that the chart stays on screen while the window advances. */
 export function useTrend(channelId: string, period: TrendPeriod, isVisible: boolean): UseQueryResult<Trend> {
-  const { api } = useServices();
+  const { api, serverClock } = useServices();
   return useQuery({
     queryKey: [...queryKeys.readings(channelId), period],
-    queryFn: () => fetchTrend(api, channelId, period),
+    queryFn: () => fetchTrend(api, channelId, getTrendWindow(period, Date.now() + serverClock.phoneOffsetMs.get())),
     enabled: isVisible,
     refetchInterval: REFETCH_INTERVAL_MS,
   });
 }
 
-async function fetchTrend(api: ApiClient, channelId: string, period: TrendPeriod): Promise<Trend> {
-  const window = getTrendWindow(period, Date.now());
+async function fetchTrend(api: ApiClient, channelId: string, window: TrendWindow): Promise<Trend> {
   const query = {
     from: new Date(window.startTime).toISOString(),
     to: new Date(window.endTime).toISOString(),

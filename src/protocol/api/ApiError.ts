@@ -32,6 +32,10 @@ export class ApiError extends Error {
   }
 }
 
+export function isTransientError(error: unknown): boolean {
+  return error instanceof ApiError && error.isTransient;
+}
+
 export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }

@@ -6,12 +6,12 @@ import type { LiveEvents } from "../api/types";
 const HEARTBEAT_TIMEOUT_MS = 9_500;
 const MAX_RECONNECTION_DELAY_MS = 5_000;
 
-export type LiveEventHandlers = { [Name in keyof LiveEvents]: (payload: LiveEvents[Name]) => void };
+type LiveEventHandlers = { [Name in keyof LiveEvents]: (payload: LiveEvents[Name]) => void };
 
-export interface LiveChannelOptions {
+interface LiveChannelOptions {
   readonly apiUrl: string;
   readonly token: string;
-  readonly eventHandlers: Omit<LiveEventHandlers, "heartbeat">;
+  readonly eventHandlers: LiveEventHandlers;
   /** From this call on, no event is missed until `onOffline`. */
   readonly onLive: () => void;
   readonly onOffline: () => void;
@@ -44,8 +44,9 @@ export function openLiveChannel(options: LiveChannelOptions): () => void {
     }, HEARTBEAT_TIMEOUT_MS);
   }
 
-  socket.on("heartbeat", () => {
+  socket.on("heartbeat", (event) => {
     restartWatchdog();
+    options.eventHandlers.heartbeat(event);
     if (isLive) return;
     isLive = true;
     options.onLive();

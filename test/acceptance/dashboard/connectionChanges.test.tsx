@@ -4,6 +4,7 @@ import { setAppState } from "../../support/appState";
 import { createAccount, createDevice, waitForDevice } from "../../support/backend";
 import { openDashboard } from "../../support/openAppScreens";
 import { listModuleCommands, updateModule } from "../../support/simulator";
+import { withholdResponse } from "../../support/stubApiRoutes";
 
 /** Cuts the network after the app has accepted the tap, and before it has sent the request. */
 function disconnectAtNextCommand({ services, network }: Awaited<ReturnType<typeof openDashboard>>) {
@@ -50,4 +51,25 @@ it("enables controls after a resume only with fresh state, and is then live agai
   expect(screen.getByText("6.0 °C")).toBeOnTheScreen();
   await updateModule(device.serial, { reportOverrides: { temp: 7 } });
   expect(await screen.findByText("7.0 °C")).toBeOnTheScreen();
+});
+
+it("switches nothing when a delayed request arrives after its failure was shown", async () => {
+  const account = await createAccount();
+  const device = await createDevice(account);
+  const { services } = await openDashboard(account, device);
+  const delayedRequests: Request[] = [];
+  services.api.use({
+    async onRequest({ request }) {
+      if (!request.url.endsWith("/commands")) return;
+      delayedRequests.push(request);
+      await withholdResponse();
+    },
+  });
+  fireEvent.press(screen.getByRole("switch", { name: "Relay 1" }));
+  await screen.findByText("Relay 1 not confirmed");
+
+  const response = await fetch(delayedRequests[0]!);
+
+  expect(await response.json()).toMatchObject({ code: "commandExpired" });
+  expect(await listModuleCommands(device.serial)).toEqual([]);
 });

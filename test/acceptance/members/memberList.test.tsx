@@ -1,6 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { Device } from "../../../src/protocol/api/types";
+import { setAppState } from "../../support/appState";
 import {
   addOperator,
   createAccount,
@@ -11,6 +12,7 @@ import {
   type TestAccount,
 } from "../../support/backend";
 import { renderApp } from "../../support/renderApp";
+import type { InstallOptions } from "../../support/storageItems";
 import { fillFields, pressButtons, selectOption } from "../../support/userActions";
 
 let owner: TestAccount;
@@ -21,8 +23,8 @@ beforeEach(async () => {
   device = await createDevice(owner);
 });
 
-async function openMembers() {
-  const app = await renderApp({ account: owner });
+async function openMembers(push?: InstallOptions["push"]) {
+  const app = await renderApp({ account: owner, push });
   await app.waitForPushToken();
   await pressButtons(new RegExp(device.name));
   fireEvent.press(await screen.findByRole("tab", { name: "Members" }));
@@ -78,6 +80,16 @@ it("marks only the member who has no phone registered for pushes", async () => {
   expect(screen.getByRole("button", { name: /Night shift/ })).toContainElement(
     screen.getByText("No phone set up for alarms"),
   );
+});
+
+it("marks a member whose phone denies notifications until it allows them", async () => {
+  const { pushGateway } = await openMembers({ permission: "denied" });
+  await screen.findByText("No phone set up for alarms");
+
+  await pushGateway.updateSettings({ permission: "granted" });
+  await setAppState("active");
+
+  await waitFor(() => expect(screen.queryByText("No phone set up for alarms")).not.toBeOnTheScreen());
 });
 
 it("removes a member", async () => {

@@ -1,18 +1,20 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
+import { setAppState } from "../../support/appState";
 import { addOperator, createAccount, createDevice, getChannel } from "../../support/backend";
 import { updateChannel } from "../../support/channelSetup";
 import { openDashboard } from "../../support/openAppScreens";
+import { renderApp } from "../../support/renderApp";
 import { pressButtons } from "../../support/userActions";
 import { waitUntil } from "../../support/waitUntil";
 
 async function openFreezerTab(name: string) {
   const account = await createAccount();
   const device = await createDevice(account, { reportOverrides: { temp: -18.25 } });
-  await openDashboard(account, device);
+  const app = await openDashboard(account, device);
   fireEvent.press(screen.getByRole("tab", { name }));
-  return { account, device };
+  return { account, app, device };
 }
 
 it("shows another member's change in History as it happens", async () => {
@@ -37,4 +39,17 @@ it("exports the readings to a file that the opened link downloads", async () => 
 
   const response = await fetch(await waitUntil(() => jest.mocked(Linking.openURL).mock.lastCall?.[0]));
   expect(await response.text()).toMatch(/\+0[12]:00",-18.25,-18.25,-18.25,/);
+});
+
+it("shows the first page of History after a cold launch while offline", async () => {
+  const { app, device } = await openFreezerTab("History");
+  await screen.findByText("Device added");
+  await setAppState("background");
+  app.unmount();
+
+  await renderApp({ storage: app.storage, isOffline: true });
+  await pressButtons(new RegExp(device.name));
+  fireEvent.press(await screen.findByRole("tab", { name: "History" }));
+
+  expect(await screen.findByText("Device added")).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { createTemperatureRule } from "../../support/alarmSetup";
 import { setAppState } from "../../support/appState";
-import { createAccount, createAlarmRule, createDevice, getChannel, type TestUser } from "../../support/backend";
+import { createAccount, createDevice, type TestUser } from "../../support/backend";
 import { launchFromNotification } from "../../support/launchFromNotification";
 import { renderApp } from "../../support/renderApp";
 import { listPushes } from "../../support/simulator";
@@ -9,11 +10,7 @@ import { waitUntil } from "../../support/waitUntil";
 
 async function raiseAlarm(owner: TestUser) {
   const device = await createDevice(owner, { reportOverrides: { temp: 9 } });
-  await createAlarmRule(owner, device.id, {
-    channelId: getChannel(device, "temp").id,
-    condition: "above",
-    threshold: 8,
-  });
+  await createTemperatureRule(owner, device);
   return device;
 }
 

@@ -19,8 +19,12 @@ it.each(["A4CF12B03E7D", "a4:cf:12:b0:3e:7d"])("accepts the serial %j", (text) =
   expect(validateSerial(text)).toBeUndefined();
 });
 
-it.each(["", "A4CF12B03E7", "A4CF12B03E7D0", "A4CF12B03E7G"])("rejects the serial %j", (text) => {
+it.each(["", "A4CF12B03E7", "A4CF12B03E7D0"])("rejects the serial %j", (text) => {
   expect(validateSerial(text)).toBe("The serial has 12 characters: 0–9 and A–F.");
+});
+
+it("names a character that no serial has", () => {
+  expect(validateSerial("A4CF12BO3E7D")).toBe("A serial has no “O”, only the digits 0–9 and the letters A–F.");
 });
 
 it("accepts a pairing code with leading zeros", () => {

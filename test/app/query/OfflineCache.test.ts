@@ -3,6 +3,7 @@ import type { QueryKey } from "@tanstack/react-query";
 import { createQueryClient } from "../../../src/app/query/createQueryClient";
 import { OfflineCache, SAVE_DELAY_MS } from "../../../src/app/query/OfflineCache";
 import { queryKeys } from "../../../src/app/query/queryKeys";
+import { setAppState } from "../../support/appState";
 import { buildDevice } from "../../support/factories";
 import { MemoryStorage } from "../../support/MemoryStorage";
 
@@ -68,4 +69,40 @@ it("cancels a scheduled save when it is cleared", async () => {
   jest.advanceTimersByTime(SAVE_DELAY_MS);
 
   expect(storage.items.size).toBe(0);
+});
+
+it("saves at once when the app goes to the background", async () => {
+  const storage = new MemoryStorage();
+  (await startCache(storage)).queryClient.setQueryData(queryKeys.devices, [buildDevice()]);
+
+  await setAppState("background");
+
+  expect((await startCache(storage)).queryClient.getQueryData(queryKeys.devices)).toHaveLength(1);
+});
+
+describe("with 200 devices of 60 KB each", () => {
+  async function saveManyDevices() {
+    const storage = new MemoryStorage();
+    const { queryClient } = await startCache(storage);
+    queryClient.setQueryData(queryKeys.devices, [buildDevice()], { updatedAt: 1 });
+    for (let index = 0; index < 200; index += 1) {
+      queryClient.setQueryData(queryKeys.device(`device-${index}`), "냉".repeat(20_000), {
+        updatedAt: UPDATED_AT + index,
+      });
+    }
+    jest.advanceTimersByTime(SAVE_DELAY_MS);
+    return storage;
+  }
+
+  it("stays below the 2 MB that Android can read back", async () => {
+    const storage = await saveManyDevices();
+
+    expect(Buffer.byteLength([...storage.items.values()].join())).toBeLessThan(2_000_000);
+  });
+
+  it.each([[queryKeys.devices], [queryKeys.device("device-199")]])("still restores %j", async (queryKey) => {
+    const { queryClient } = await startCache(await saveManyDevices());
+
+    expect(queryClient.getQueryData(queryKey)).toBeDefined();
+  });
 });

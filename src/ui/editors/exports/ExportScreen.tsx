@@ -1,10 +1,8 @@
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import type { ScrollView } from "react-native";
 
 import { useDeviceSummary } from "../../../app/devices/useDeviceSummary";
-import { getCreationErrors } from "../../../app/exports/exportMessages";
-import { type ExportPeriod, resolveDateRange } from "../../../app/exports/exportPeriods";
-import { type ExportJob, useCreateExport } from "../../../app/exports/exportQueries";
+import { useExportForm } from "../../../app/exports/useExportForm";
 import { useIsOffline } from "../../../app/live/useIsOffline";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { ScreenLayout } from "../../components/ScreenLayout";
@@ -16,29 +14,13 @@ import { ExportJobCard } from "./ExportJobCard";
 import { ExportKindField } from "./ExportKindField";
 import { ExportPeriodField } from "./ExportPeriodField";
 
-interface ExportValues {
-  readonly kind: ExportJob["kind"];
-  readonly period: ExportPeriod;
-}
-
 export function ExportScreen({ navigation, route }: RootScreenProps<"Export">) {
   const { deviceId } = route.params;
   const deviceName = useDeviceSummary(deviceId)?.name;
   const isOffline = useIsOffline();
   const scrollRef = useRef<ScrollView>(null);
-  const [values, setValues] = useState<ExportValues>({ kind: "readings", period: "last30Days" });
-  const { data: createdJob, error, isPending, mutate, reset } = useCreateExport(deviceId);
-  const { periodError, formError } = getCreationErrors(error);
-
-  function updateValues(changes: Partial<ExportValues>): void {
-    setValues({ ...values, ...changes });
-    // The last file no longer matches the form.
-    reset();
-  }
-
-  function createFile(): void {
-    mutate({ kind: values.kind, dateRange: resolveDateRange(values.period, Date.now()) });
-  }
+  const form = useExportForm(deviceId);
+  const { values, createdJob, periodError, updateValues } = form;
 
   return (
     <ScreenLayout header={<ScreenHeader title="Export records" subtitle={deviceName} onBack={navigation.goBack} />}>
@@ -47,13 +29,9 @@ export function ExportScreen({ navigation, route }: RootScreenProps<"Export">) {
         <ExportKindField value={values.kind} onChange={(kind) => updateValues({ kind })} />
         <ExportPeriodField value={values.period} error={periodError} onChange={(period) => updateValues({ period })} />
         {createdJob ? (
-          <ExportJobCard createdJob={createdJob} disabled={isOffline} onRetry={createFile} />
+          <ExportJobCard createdJob={createdJob} disabled={isOffline} onRetry={form.submit} />
         ) : (
-          <SubmitButton
-            label="Create CSV file"
-            disabled={isOffline}
-            form={{ formError, isSubmitting: isPending, submit: createFile }}
-          />
+          <SubmitButton label="Create CSV file" disabled={isOffline} form={form} />
         )}
       </ScrollContainer>
     </ScreenLayout>

@@ -1,4 +1,4 @@
-import { formatOperationTime } from "../../../app/dashboard/formatOperationTime";
+import { formatTimePhrase } from "../../../app/format/times";
 import { useSession } from "../../../app/session/useSession";
 import { useCurrentTime } from "../../../app/time/useCurrentTime";
 import type { Device } from "../../../protocol/api/types";
@@ -15,7 +15,7 @@ export function ControllerBanner({ device }: { readonly device: Device }) {
   const message = (
     <>
       Last operated by <StrongText>{lastOperatorName}</StrongText>
-      {lastOperatorId === currentUserId && device.isShared && " (you)"} {formatOperationTime(lastOperatedAt, now)}
+      {lastOperatorId === currentUserId && device.isShared && " (you)"} {formatTimePhrase(lastOperatedAt, now)}
     </>
   );
   return <Banner icon="person" message={message} />;

@@ -85,7 +85,7 @@ export function DeviceListScreen({ navigation }: HomeTabProps<"Devices">) {
           </>
         }
         footer={renderFooter()}
-        onRefresh={() => Promise.all(SHOWN_QUERY_KEYS.map((queryKey) => refreshQueries(queryClient, queryKey)))}
+        onRefresh={() => refreshQueries(queryClient, ...SHOWN_QUERY_KEYS)}
       />
     </>
   );

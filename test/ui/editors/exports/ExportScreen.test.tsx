@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import type { ExportJob } from "../../../../src/app/exports/exportQueries";
@@ -121,4 +121,27 @@ it("disables the export while the phone is offline", async () => {
   setConnection({ status: "offline" });
 
   expect(screen.getByRole("button", { name: "Create CSV file" })).toBeDisabled();
+});
+
+describe("opened again", () => {
+  async function reopenAfterCreation(polledJob: Partial<ExportJob>) {
+    const { navigation, openScreen } = await openExport(polledJob);
+    await pressControl("radio", "Last year");
+    await createFile();
+    act(() => navigation.goBack());
+    await openScreen("Export");
+  }
+
+  it("shows the export that was still running, with its period", async () => {
+    await reopenAfterCreation({ status: "running" });
+
+    expect(screen.getByText("Creating your file…")).toBeOnTheScreen();
+    expect(screen.getByRole("radio", { name: "Last year" })).toBeChecked();
+  });
+
+  it("offers a new file after an export that had finished", async () => {
+    await reopenAfterCreation(DONE_JOB);
+
+    expect(screen.getByRole("button", { name: "Create CSV file" })).toBeOnTheScreen();
+  });
 });

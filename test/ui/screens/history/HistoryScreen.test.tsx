@@ -115,12 +115,14 @@ describe("paging", () => {
     expect(listLoadedIds()).toEqual(listIdsDescending(80));
   });
 
-  it("repeats a page request that a live event canceled", async () => {
-    const { addEntry, listEntries } = await openHistory(listIdsDescending(80).map(buildEntry));
+  it("repeats a page request that a reconnect canceled", async () => {
+    const { liveChannel, listEntries } = await openHistory(listIdsDescending(80).map(buildEntry));
     listEntries.mockReturnValueOnce(new Promise(() => undefined));
     await scrollTo(2100);
 
-    await addEntry();
+    await liveChannel.disconnect();
+    await liveChannel.reconnect();
+    await waitForList();
 
     expect(listLoadedIds()).toHaveLength(80);
   });
