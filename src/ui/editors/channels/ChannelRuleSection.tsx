@@ -48,6 +48,6 @@ export function ChannelRuleSection({ channel, rules }: ChannelRuleProps) {
 }
 
 function formatRuleStatus(rule: AlarmRule, now: number): string {
-  if (!rule.enabled) return "Turned off";
+  if (!rule.enabled) return "Rule off";
   return rule.shelvedUntil ? formatShelvingEnd(rule.shelvedUntil, now) : formatRuleTiming(rule);
 }

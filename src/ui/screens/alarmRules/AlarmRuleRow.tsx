@@ -33,7 +33,7 @@ export const AlarmRuleRow = memo(function AlarmRuleRow({ rule, channel, inAlarm,
   const setShelving = useSetRuleShelving(rule.id);
   const title = formatRuleTitle(rule, channel);
   const timing = formatRuleTiming(rule);
-  const stateText = rule.enabled ? "On" : "Off";
+  const stateText = rule.enabled ? "Rule on" : "Rule off";
   const error = updateRule.error ?? setShelving.error;
 
   function setEnabled(enabled: boolean): void {
@@ -58,9 +58,8 @@ export const AlarmRuleRow = memo(function AlarmRuleRow({ rule, channel, inAlarm,
     ),
     onPress: () => navigation.navigate("AlarmRuleEdit", { deviceId: rule.deviceId, ruleId: rule.id }),
   };
-  const readOnlyProps = {
-    value: !rule.shelvedUntil && <Badge label={stateText} tone={rule.enabled ? "accent" : "neutral"} />,
-  };
+  // An enabled rule has no badge, which would read as the state of its channel.
+  const readOnlyProps = { value: !rule.enabled && <Badge label={stateText} tone="neutral" /> };
   const resumeAction = {
     label: "Resume",
     accessibilityLabel: `Resume ${title}`,

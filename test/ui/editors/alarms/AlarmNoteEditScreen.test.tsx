@@ -1,13 +1,13 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { ACKNOWLEDGED, buildAlarm } from "../../../support/factories";
-import { pressControl } from "../../../support/fakeTimerActions";
+import { pressControl, typeIntoField } from "../../../support/fakeTimerActions";
 import { renderScreen } from "../../../support/renderScreen";
 
 async function typeNote(text: string) {
   await renderScreen("Alarms", { alarms: [buildAlarm(ACKNOWLEDGED)] });
   await pressControl("button", /^Add note/);
-  fireEvent.changeText(screen.getByLabelText("What was done"), text);
+  typeIntoField("What was done", text);
 }
 
 it("refuses a note of 501 characters", async () => {

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildChannel, buildCooler } from "../../../support/factories";
+import { buildAlarmRule, buildChannel, buildCooler } from "../../../support/factories";
 import { pressControl, typeIntoField } from "../../../support/fakeTimerActions";
 import { openChannelEditor } from "../../../support/openChannelEditor";
 import { buildErrorResponse } from "../../../support/stubApiRoutes";
@@ -66,6 +66,13 @@ it("leads the owner to a new alarm rule for the channel", async () => {
   const { navigation } = await openChannelEditor(RELAY);
   await pressControl("button", /Add alarm rule/);
   expect(navigation.getCurrentRoute()).toMatchObject({ name: "AlarmRuleEdit", params: { channelId: RELAY.id } });
+});
+
+it("disables Add alarm rule on a device with 20 rules", async () => {
+  await openChannelEditor(RELAY, {
+    rules: Array.from({ length: 20 }, (_, index) => buildAlarmRule({ id: `${index}` })),
+  });
+  expect(screen.getByRole("button", { name: /Add alarm rule/ })).toBeDisabled();
 });
 
 it("offers an operator no alarm rule", async () => {

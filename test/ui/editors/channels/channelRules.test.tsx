@@ -58,9 +58,14 @@ describe("an operator", () => {
 
 describe("deleting a remote", () => {
   it("lists the rules that are deleted with it", async () => {
+    await openChannelEditor(buildCooler([]), { routes: buildRuleRoutes("on") });
+    await pressControl("button", /Delete remote/);
+    expect(within(screen.getByLabelText("Delete Cooler?")).getByText("Cooler is Cooling")).toBeOnTheScreen();
+  });
+
+  it("confirms the rule change if it listed a rule", async () => {
     const { channelRequests } = await openChannelEditor(buildCooler([]), { routes: buildRuleRoutes("on") });
     await pressControl("button", /Delete remote/);
-    expect(within(screen.getByLabelText("Delete Cooler?")).getByText(/Cooler.* Cooling/)).toBeOnTheScreen();
     await pressControl("button", "Delete");
     expect(channelRequests).toEqual([{ route: "DELETE /channels/channel-1?confirmRuleChange=true" }]);
   });

@@ -6,6 +6,8 @@ import { renderScreen } from "../../../support/renderScreen";
 
 it.each([
   [{ linkedCtIndex: 1, state: { on: true, value: 1, linkedCurrent: 0.52 } }, "Cooling · drawing 0.52 A"],
+  [{ linkedCtIndex: 1, ctThreshold: 0.1, state: { on: false, linkedCurrent: 0.1 } }, "Checking… · drawing 0.10 A"],
+  [{ linkedCtIndex: 1, ctThreshold: 0.1, state: { on: false, linkedCurrent: 0.09 } }, "Off · drawing 0.09 A"],
   [{ linkedCtIndex: 1, state: { on: null, value: null } }, "Unknown · no sensor reading"],
   [{ linkedCtIndex: null, state: { on: null, value: null } }, "Unknown · no sensor linked"],
 ])("describes %j as %p", async (overrides, expectedText) => {

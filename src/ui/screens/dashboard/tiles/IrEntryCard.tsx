@@ -3,8 +3,12 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { hasUsableIrCode } from "../../../../app/channels/irCodes";
-import { formatIrStateSource, SWITCH_VALUES, type SwitchDirection } from "../../../../app/dashboard/channelControls";
-import { formatChannelState } from "../../../../app/format/channelValues";
+import {
+  formatIrState,
+  formatIrStateSource,
+  SWITCH_VALUES,
+  type SwitchDirection,
+} from "../../../../app/dashboard/channelControls";
 import { Card } from "../../../components/Card";
 import { RaisedSurface } from "../../../components/RaisedSurface";
 import { Spinner } from "../../../components/Spinner";
@@ -100,7 +104,7 @@ function IrEntrySummary({ channel, availability }: ChannelTileProps) {
       </View>
       <ThemedText variant="caption" tone="secondary">
         <ThemedText variant="caption" weight="semiBold" tone={inAlarm ? "danger" : stateTone}>
-          {formatChannelState(channel)}
+          {formatIrState(channel, availability === "live")}
           {inAlarm && ", in alarm"}
         </ThemedText>
         {` · ${formatIrStateSource(channel)}`}
