@@ -1,6 +1,14 @@
 import type { MaterialTopTabBarProps } from "@react-navigation/material-top-tabs";
-import { useEffect, useRef, useState } from "react";
-import { Platform, ScrollView, StyleSheet, useWindowDimensions, View, type LayoutRectangle } from "react-native";
+import { useEffect, useMemo, useRef, useState } from "react";
+import {
+  Animated,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+} from "react-native";
 
 import { useTheme } from "../theme/useTheme";
 import { TopTab } from "./TopTab";
@@ -20,6 +28,7 @@ export function TopTabBar({ state, descriptors, navigation, position, badgeCount
   const [contentWidth, setContentWidth] = useState(0);
   const [layoutsByKey, setLayoutsByKey] = useState<Readonly<Record<string, LayoutRectangle>>>({});
   const tabLayouts = state.routes.flatMap(({ key }) => layoutsByKey[key] ?? []);
+  const indicatorPosition = useIndicatorPosition({ state, position });
   const overflowWidth = contentWidth - useWindowDimensions().width;
   const selectedFraction = state.index / Math.max(1, state.routes.length - 1);
 
@@ -57,10 +66,21 @@ export function TopTabBar({ state, descriptors, navigation, position, badgeCount
             onLayout={(layout) => setLayoutsByKey((layouts) => ({ ...layouts, [route.key]: layout }))}
           />
         ))}
-        {tabLayouts.length === state.routes.length && <TopTabIndicator position={position} tabLayouts={tabLayouts} />}
+        {tabLayouts.length === state.routes.length && (
+          <TopTabIndicator position={indicatorPosition} tabLayouts={tabLayouts} />
+        )}
       </ScrollView>
     </View>
   );
+}
+
+/** The iOS pager stops reporting its position once its page count has changed. The selected index then stands in. */
+function useIndicatorPosition({ state, position }: Pick<MaterialTopTabBarProps, "state" | "position">) {
+  const [initialTabCount] = useState(state.routes.length);
+  const [hasTabCountChanged, setHasTabCountChanged] = useState(false);
+  if (!hasTabCountChanged && state.routes.length !== initialTabCount) setHasTabCountChanged(true);
+  const selectedPosition = useMemo(() => new Animated.Value(state.index), [state.index]);
+  return hasTabCountChanged ? selectedPosition : position;
 }
 
 const styles = StyleSheet.create({

@@ -26,7 +26,6 @@ export function DeviceTabs({ navigation, route }: RootScreenProps<"Device">) {
   const { error } = useDevice(deviceId);
   const device = useDeviceSummary(deviceId);
   const title = device?.name ?? "Device";
-  const isOwner = device?.role === "owner";
 
   if (hasErrorCode(error, "notFound")) return <UnavailableDevice title={title} onBack={navigation.goBack} />;
 
@@ -46,8 +45,7 @@ export function DeviceTabs({ navigation, route }: RootScreenProps<"Device">) {
   );
   return (
     <ScreenLayout header={header}>
-      {/* The iOS pager stops reporting its position when its page count changes, so the role is part of the key. */}
-      <DeviceTabNavigator key={`${deviceId}:${isOwner}`} deviceId={deviceId} isOwner={isOwner} />
+      <DeviceTabNavigator key={deviceId} deviceId={deviceId} isOwner={device?.role === "owner"} />
     </ScreenLayout>
   );
 }
