@@ -4,9 +4,10 @@ import { useForm } from "../../../src/app/forms/useForm";
 import { ServicesProvider } from "../../../src/app/services/ServicesProvider";
 import { ApiError } from "../../../src/protocol/api/ApiError";
 import { createTestServices } from "../../support/createTestServices";
+import { STUB_API_URL } from "../../support/stubApiRoutes";
 
 function renderForm(onSubmit: () => Promise<unknown>, serial = "A4CF12B03E7D") {
-  const services = createTestServices({ apiUrl: "http://unused.invalid" });
+  const services = createTestServices({ apiUrl: STUB_API_URL });
   const { result } = renderHook(
     () =>
       useForm({

@@ -1,9 +1,8 @@
 import { formatEntryTexts } from "../../../src/app/history/entryTexts";
 import type { Command, HistoryEntry } from "../../../src/protocol/api/types";
-import { buildChannel, buildCommand, buildHistoryEntry } from "../../support/factories";
+import { buildChannel, buildCommand, buildHistoryEntry, ROOM_TEMP } from "../../support/factories";
 
 const COMPRESSOR = buildChannel({ name: "Compressor", onText: "Running", offText: "Stopped" });
-const ROOM_TEMPERATURE = buildChannel({ kind: "temp", name: "Room temp", unit: "°C" });
 
 function formatEntry(overrides: Partial<HistoryEntry>) {
   return formatEntryTexts(buildHistoryEntry(overrides), "user-1");
@@ -62,7 +61,7 @@ it.each<[HistoryEntry["type"], string, HistoryEntry["details"]]>([
 ])("formats %s as the rule's terms and %p", (type, subtitle, details) => {
   const terms = { condition: "above", threshold: 8, unit: "°C" } as const;
 
-  const texts = formatEntry({ type, channel: ROOM_TEMPERATURE, details: { ...terms, ...details } });
+  const texts = formatEntry({ type, channel: ROOM_TEMP, details: { ...terms, ...details } });
 
   expect(texts).toEqual({ title: "Room temp above 8 °C", subtitle });
 });

@@ -20,6 +20,7 @@ import { IrCodeSection } from "./IrCodeSection";
 import { IrDetectionFields } from "./IrDetectionFields";
 import { IrEntryDeleteRow } from "./IrEntryDeleteRow";
 import { RelayOptionFields } from "./RelayOptionFields";
+import { RuleChangeDialog } from "./RuleChangeDialog";
 import { ScaleFields } from "./ScaleFields";
 
 const TEST_DEVICE_NOTE =
@@ -95,6 +96,7 @@ export function ChannelEditor({ device, channel }: ChannelEditorProps) {
           )}
         </>
       )}
+      {channel && <RuleChangeDialog form={form} channel={channel} rules={rules} />}
     </EditorLayout>
   );
 }
