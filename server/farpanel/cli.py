@@ -14,7 +14,6 @@ from farpanel.api.schemas.channels import ChannelName, CtIndex, CtThreshold, IrP
 from farpanel.api.schemas.fields import Serial, SixDigitCode
 from farpanel.domain.channels import DEFAULT_CT_THRESHOLD_AMPERES
 from farpanel.domain.enums import IrSlot
-from farpanel.migration import migrate_database
 from farpanel.services.devices import shared_device
 from farpanel.services.errors import ServiceError
 
@@ -47,6 +46,9 @@ def _report_errors() -> Iterator[None]:
 @_report_errors()
 def apply_migrations() -> None:
     """Apply the pending database migrations."""
+    # Every API process imports this module, and Alembic takes 9 MB.
+    from farpanel.migration import migrate_database
+
     migrate_database(get_context().settings.database_url)
     click.echo("The database schema is up to date.")
 

@@ -49,15 +49,20 @@ class _ConnectionHandler:
     def _authenticate_client(self, auth: object) -> AuthToken:
         try:
             token_id = UUID(decode_token(_Credentials.model_validate(auth).token)["sub"])
-            with self._context_factory.open_context() as context:
-                auth_token = authenticate_token(context, token_id)
         except (ValueError, PyJWTError, JWTExtendedException):
-            auth_token = None
-        except SQLAlchemyError as error:
-            raise ConnectionRefusedError(ErrorCode.SERVICE_UNAVAILABLE) from error
-        if auth_token is None:
-            raise ConnectionRefusedError(ErrorCode.UNAUTHORIZED)
-        return auth_token
+            raise ConnectionRefusedError(ErrorCode.UNAUTHORIZED) from None
+        # A greenlet keeps the memory of its deepest call stack, and this one lasts as long as the connection.
+        result: AuthToken | ErrorCode = gevent.spawn(self._load_auth_token, token_id).get()
+        if isinstance(result, ErrorCode):
+            raise ConnectionRefusedError(result)
+        return result
+
+    def _load_auth_token(self, token_id: UUID) -> AuthToken | ErrorCode:
+        try:
+            with self._context_factory.open_context() as context:
+                return authenticate_token(context, token_id) or ErrorCode.UNAUTHORIZED
+        except SQLAlchemyError:
+            return ErrorCode.SERVICE_UNAVAILABLE
 
     def _start_greenlets(self) -> None:
         """Start with the first client, so that a process with none, such as a CLI command, holds no connection."""

@@ -96,9 +96,10 @@ def _build_sparkline(
     channel: Channel, start_time: datetime, items: list[IntervalStatistics], normal_range: NormalRange
 ) -> Sparkline:
     bars: list[SparklineBar | None] = [None] * BAR_COUNT
+    current_unit = channel.unit
     for item in items:
         # Values in an earlier unit are not comparable with the other bars or with the thresholds.
-        if item.unit == channel.unit:
+        if item.unit == current_unit:
             exceeds_threshold = item.minimum < normal_range.minimum or item.maximum > normal_range.maximum
             bar_index = (item.started_at - start_time) // BAR_INTERVAL
             bars[bar_index] = SparklineBar(item.minimum, item.maximum, exceeds_threshold)

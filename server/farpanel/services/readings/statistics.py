@@ -52,8 +52,9 @@ def load_interval_statistics(
             "start_time": time_range.start_time,
             "interval": interval,
         }
+        items_by_source_index = [statistics[channel.id] for channel in group]
         for source_index, *values in session.execute(_build_statement(kind, channel_index), parameters).all():
-            statistics[group[source_index].id].append(IntervalStatistics(*values))
+            items_by_source_index[source_index].append(IntervalStatistics(*values))
     return statistics
 
 
