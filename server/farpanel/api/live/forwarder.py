@@ -136,8 +136,9 @@ class Forwarder:
                 self._server.disconnect(client.socket_id)
 
     def _subscribe_client(self, client: LiveClient, device_ids: set[UUID]) -> None:
-        if client.subject_ids:
+        if client.is_access_loaded:
             self._emit_event("invalidate", _INVALIDATE_ALL, [client.socket_id])
+        client.is_access_loaded = True
         self._subscriptions.set_subject_ids(client.socket_id, {client.user_id, *device_ids})
         self._emit_heartbeat([client.socket_id])
 

@@ -8,8 +8,9 @@ class LiveClient:
     socket_id: str
     user_id: UUID
     token_id: UUID
-    # The ids of the user and of the devices whose events the client gets. Empty until its access is first loaded.
+    # The ids of the user and of the devices whose events the client gets.
     subject_ids: set[UUID] = field(default_factory=set)
+    is_access_loaded: bool = False
 
 
 class Subscriptions:
@@ -21,6 +22,8 @@ class Subscriptions:
 
     def add_client(self, client: LiveClient) -> None:
         self._clients[client.socket_id] = client
+        # A change of access must find the client even while its devices are being loaded for the first time.
+        self.set_subject_ids(client.socket_id, {client.user_id})
 
     def remove_client(self, socket_id: str) -> None:
         self.set_subject_ids(socket_id, set())
