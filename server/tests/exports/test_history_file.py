@@ -75,3 +75,16 @@ def test_file_excludes_other_devices_and_times(factory, device, shared_device, e
     factory.save_rows(build_entry(shared_device), *entries)
 
     assert export_rows("history") == []
+
+
+@pytest.mark.parametrize(
+    ("error", "expected_ack_result"), [(None, "Done"), ("deviceError", "Failed: the device reported an error")]
+)
+def test_result_of_a_late_ack_does_not_replace_the_timeout(
+    factory, owner, device, export_rows, error, expected_ack_result
+):
+    command, entry = build_command_rows(device, owner, status="timeout", error=error)
+    late_ack_entry = build_entry(device, "lateAck", command_id=command.id, channel_id=command.channel_id)
+    factory.save_rows(command, entry, late_ack_entry)
+
+    assert [row["Result"] for row in export_rows("history")] == ["Timed out", expected_ack_result]

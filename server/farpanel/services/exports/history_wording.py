@@ -67,9 +67,14 @@ def describe_action(entry: ResolvedHistoryEntry, time_zone: ZoneInfo) -> str:
 
 
 def describe_result(entry: ResolvedHistoryEntry) -> str | None:
-    if (command := entry.command) and entry.type is HistoryEntryType.COMMAND:
-        return _COMMAND_RESULT_TEXTS[command.skip_reason or command.error or command.status]
-    return CLEAR_REASON_TEXTS.get(entry.details.clear_reason)
+    command = entry.command
+    if command is None:
+        return CLEAR_REASON_TEXTS.get(entry.details.clear_reason)
+    if entry.type is HistoryEntryType.LATE_ACK:
+        return _COMMAND_RESULT_TEXTS[command.error or CommandStatus.DONE]
+    # The error of a timed-out command is that of its late ack.
+    error = None if command.status is CommandStatus.TIMEOUT else command.error
+    return _COMMAND_RESULT_TEXTS[command.skip_reason or error or command.status]
 
 
 def _describe_command(command: Command, channel: Channel | None) -> str:
