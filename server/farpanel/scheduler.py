@@ -33,13 +33,13 @@ logger = logging.getLogger(__name__)
 
 STEPS = (
     Step(monitoring_steps.turn_on_due_ir_entries),
-    Step(resume_due_rules, interval_seconds=1),
+    Step(resume_due_rules, interval_seconds=1, raises_alarms=True),
     Step(monitoring_steps.raise_due_rule_alarms, raises_alarms=True),
     Step(monitoring_steps.raise_due_sensor_faults, interval_seconds=1, raises_alarms=True),
     Step(monitoring_steps.mark_timed_out_devices_offline),
     Step(monitoring_steps.raise_due_offline_alarms, raises_alarms=True),
     Step(finish_due_commands),
-    Step(enqueue_due_repeats, interval_seconds=1, raises_alarms=True),
+    Step(enqueue_due_repeats, raises_alarms=True),
     Step(purge_old_notifications, interval_seconds=60),
     Step(purge_expired_account_rows, interval_seconds=60),
     Step(trim_test_device_history, interval_seconds=1),

@@ -14,6 +14,7 @@ MAX_DECIMAL_COUNT = 6
 class AlarmFacts:
     kind: AlarmKind
     device_name: str
+    device_online: bool
     channel_name: str | None
     # The channel's text for the state that an `on` or `off` condition names.
     state_text: str | None
@@ -55,11 +56,19 @@ def format_alarm_email(facts: AlarmFacts) -> AlarmText:
 
 
 def _describe_alarm(facts: AlarmFacts) -> AlarmText:
-    verb = "is" if facts.cleared_at is None else "was"
+    is_active = facts.cleared_at is None
+    verb = "is" if is_active else "was"
     if facts.kind is AlarmKind.DEVICE_OFFLINE:
         return AlarmText(
             f"{facts.device_name} {verb} offline", f"The device {verb} not reporting. Check its power and connection."
         )
+    if is_active and not facts.device_online:
+        title, body = _describe_channel_alarm(facts, "was")
+        return AlarmText(title, f"{body} The device is now offline.")
+    return _describe_channel_alarm(facts, verb)
+
+
+def _describe_channel_alarm(facts: AlarmFacts, verb: str) -> AlarmText:
     source = f"{facts.device_name}: {facts.channel_name}"
     subject = f"{facts.channel_name} {verb}"
     if facts.kind is AlarmKind.SENSOR_FAULT:

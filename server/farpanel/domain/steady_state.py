@@ -1,7 +1,7 @@
 """A summary of a device's rules that lets ingest skip loading them for almost every report.
 
 A report is steady if it starts, ends or changes no timer, alarm, peak value or IR state. That is the case when it is
-measured before the end of the device's next timer, and each value that a rule or IR entry reads is in its steady range.
+measured before any timer or shelving ends, and each value that a rule or IR entry reads is in its steady range.
 """
 
 from collections.abc import Sequence

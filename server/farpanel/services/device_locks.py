@@ -1,10 +1,10 @@
 """Every writer of a device's data locks the device row first, in id order, so that writers cannot deadlock."""
 
 import logging
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
 from farpanel.models import Device
@@ -13,6 +13,9 @@ from farpanel.services.id_arrays import ANY_DEVICE_ID
 from farpanel.services.live_events import LiveTopic, publish_live_event
 
 logger = logging.getLogger(__name__)
+
+# The rest waits for the next tick, so that a relay server outage never keeps many devices locked for long.
+MAX_DEVICES_PER_STEP = 100
 
 _LOCK_STATEMENT = (
     select(Device)
@@ -47,7 +50,7 @@ def publish_device_settings(session: Session, device: Device) -> None:
 def update_each_device(
     context: ServiceContext, device_ids: Iterable[UUID], update_device: Callable[[ServiceContext, Device], None]
 ) -> None:
-    """Call `update_device` under the lock, in one transaction per device, so that a failure spares the others."""
+    """Call `update_device` under the lock, in one transaction per device, so that a failure affects no other."""
     for device_id in device_ids:
         try:
             device = lock_device(context.session, device_id)
@@ -57,3 +60,19 @@ def update_each_device(
         except Exception:
             context.session.rollback()
             logger.exception("Update failed for device_id=%s", device_id)
+
+
+def update_due_devices(
+    context: ServiceContext, device_id_statement: Select[UUID], update_devices: Callable[[Sequence[Device]], None]
+) -> None:
+    """Lock a bounded batch of devices, update them and commit. `update_devices` rechecks what is due."""
+    device_ids = context.session.scalars(device_id_statement.distinct().limit(MAX_DEVICES_PER_STEP)).all()
+    if not device_ids:
+        return
+    try:
+        update_devices(lock_devices(context.session, device_ids))
+        context.session.commit()
+    except Exception:
+        context.session.rollback()
+        logger.exception("Batch update failed for device_count=%d; retrying each device alone", len(device_ids))
+        update_each_device(context, device_ids, lambda _context, device: update_devices([device]))

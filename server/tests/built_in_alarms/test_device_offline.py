@@ -1,12 +1,11 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import update
 
-from farpanel.models import Device
-from farpanel.services.monitoring.steps import MAX_DEVICES_PER_STEP
+from farpanel.services.device_locks import MAX_DEVICES_PER_STEP
 from tests.support.clock import START_TIME
 from tests.support.device_view import DeviceView
+from tests.support.records import corrupt_report_values
 from tests.support.relay_events import build_report
 
 
@@ -77,9 +76,7 @@ def test_corrupt_device_row_does_not_block_the_alarm_of_another(view, factory, o
     corrupt_view = DeviceView(owner, factory.create_device(owner))
     corrupt_view.create_rule()
     webhook.post_events(build_report(view.device, START_TIME), build_report(corrupt_view.device, START_TIME))
-    with factory.open_context() as context:
-        context.session.execute(update(Device).filter_by(id=corrupt_view.device.id).values(report_values=[]))
-        context.session.commit()
+    corrupt_report_values(factory, corrupt_view.device)
 
     scheduler.advance_clock(minutes=5)
 

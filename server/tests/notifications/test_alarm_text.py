@@ -10,6 +10,7 @@ from tests.support.clock import START_TIME
 FACTS = AlarmFacts(
     kind=AlarmKind.RULE,
     device_name="Cold room",
+    device_online=True,
     channel_name="Air",
     state_text="Off",
     condition=AlarmCondition.ABOVE,
@@ -44,6 +45,11 @@ FACTS = AlarmFacts(
             {"kind": AlarmKind.DEVICE_OFFLINE},
             "Cold room is offline",
             "The device is not reporting. Check its power and connection.",
+        ),
+        (
+            {"device_online": False},
+            "Cold room: Air too high",
+            "Air was 9.2 °C. The upper limit is 8 °C. The device is now offline.",
         ),
         (
             {"cleared_at": START_TIME + timedelta(seconds=45)},

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.raised_alarms import raise_alarm, report_temperature
+from tests.support.records import corrupt_report_values
 
 
 @pytest.fixture
@@ -104,3 +105,23 @@ def test_only_the_newest_repeat_is_sent_after_a_gateway_outage(advance_clock, ga
 
     [body] = list_repeat_bodies(gateways)
     assert body.endswith("after 20 min.")
+
+
+@pytest.mark.usefixtures("alarm")
+def test_repeat_says_that_the_value_of_an_offline_device_is_old(scheduler, gateways):
+    scheduler.advance_clock(minutes=10)
+
+    assert list_repeat_bodies(gateways) == [
+        "Temperature was 9.2 °C. The upper limit is 8 °C. The device is now offline. Still in alarm after 10 min."
+    ]
+
+
+@pytest.mark.usefixtures("alarm")
+def test_corrupt_device_row_does_not_block_the_repeat_of_another(owner, factory, webhook, advance_clock, gateways):
+    corrupt_device = factory.create_device(owner)
+    raise_alarm(owner, webhook, corrupt_device, repeatMin=10)
+    corrupt_report_values(factory, corrupt_device)
+
+    advance_clock(minutes=10)
+
+    assert len(list_repeat_bodies(gateways)) == 1

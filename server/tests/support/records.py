@@ -6,7 +6,7 @@ from uuid import uuid4
 from sqlalchemy import func, select, update
 
 from farpanel.domain.channels import FIXED_CHANNELS
-from farpanel.models import Alarm, Channel, Command, HistoryEntry
+from farpanel.models import Alarm, Channel, Command, Device, HistoryEntry
 from farpanel.models.reading import get_column_prefix
 from farpanel.services.readings.recording import record_readings
 from tests.support.clock import START_TIME
@@ -35,6 +35,13 @@ def save_report(factory, device, measured_at=START_TIME, **values):
 def update_channel(factory, device, kind, **fields):
     with factory.open_context() as context:
         context.session.execute(update(Channel).filter_by(id=get_channel_id(device, kind)).values(fields))
+        context.session.commit()
+
+
+def corrupt_report_values(factory, device):
+    """Make every read of a channel value of `device` raise an exception."""
+    with factory.open_context() as context:
+        context.session.execute(update(Device).filter_by(id=device.id).values(report_values=[]))
         context.session.commit()
 
 

@@ -13,9 +13,9 @@ from farpanel.models import AlarmRule, Device, User
 from farpanel.services.alarm_rules.editing import lock_rule
 from farpanel.services.alarm_rules.effects import end_rule_alarms, evaluate_device, record_rule_entry
 from farpanel.services.context import ServiceContext
+from farpanel.services.device_locks import update_due_devices
 from farpanel.services.errors import FieldErrorCode, InvalidFieldError
 from farpanel.services.monitoring.persistence import monitor_devices
-from farpanel.services.monitoring.steps import update_due_devices
 
 
 def shelve_rule(context: ServiceContext, user: User, rule_id: UUID, duration: timedelta) -> AlarmRule:
@@ -40,7 +40,7 @@ def resume_rule(context: ServiceContext, user: User, rule_id: UUID) -> AlarmRule
 
 
 def resume_due_rules(context: ServiceContext) -> None:
-    """A scheduler step. It only starts holds, and leaves raising their alarms to `raise_due_rule_alarms`."""
+    """A scheduler step. A report measured after `shelved_until` is evaluated even before this step runs."""
     statement = select(AlarmRule.device_id).where(AlarmRule.shelved_until <= context.get_now())
     update_due_devices(context, statement, partial(_resume_device_rules, context))
 
@@ -49,11 +49,12 @@ def _resume_device_rules(context: ServiceContext, devices: Sequence[Device]) -> 
     statement = select(AlarmRule).where(
         AlarmRule.device_id.in_([device.id for device in devices]), AlarmRule.shelved_until <= context.get_now()
     )
-    for rule in context.session.scalars(statement).all():
-        _end_shelving(context, rule, None)
+    rules = context.session.scalars(statement).all()
     with monitor_devices(context, devices) as monitors:
         for monitor in monitors:
-            monitor.apply_current_values()
+            monitor.expire_due_shelving()
+        for rule in rules:
+            _end_shelving(context, rule, None)
 
 
 def _end_shelving(context: ServiceContext, rule: AlarmRule, user: User | None) -> None:

@@ -15,7 +15,7 @@ def record_alarm_change(
     entry_type: HistoryEntryType,
     details: HistoryDetails,
     *,
-    user_id: UUID | None,
+    user_id: UUID | None = None,
     created_at: datetime | None = None,
 ) -> None:
     """Add the alarm's terms to `details`, record the entry, and make live clients refetch the device's alarms."""

@@ -9,9 +9,9 @@ from sqlalchemy import select
 from farpanel.domain.alarms import BUILT_IN_REPEAT_MINUTES
 from farpanel.domain.enums import AlarmClearReason, AlarmKind
 from farpanel.domain.history import HistoryDetails, HistoryEntryType
-from farpanel.models import Alarm
+from farpanel.models import Alarm, AlarmRule
+from farpanel.services.alarms.history_entries import record_alarm_change
 from farpanel.services.context import ServiceContext
-from farpanel.services.history.recording import record_history_entry
 from farpanel.services.id_arrays import ANY_DEVICE_ID
 from farpanel.services.live_events import LiveTopic, publish_live_event
 
@@ -41,7 +41,7 @@ class AlarmRecorder:
         self._active_alarms[_get_source_id(alarm)] = alarm
         self.raised_alarms.append(alarm)
         details = HistoryDetails(value=alarm.trigger_value)
-        self._record_entry(alarm, HistoryEntryType.ALARM_RAISED, alarm.started_at, details)
+        record_alarm_change(self._context, alarm, HistoryEntryType.ALARM_RAISED, details, created_at=alarm.started_at)
 
     def update_peak_value(self, alarm: Alarm, peak_value: float) -> None:
         alarm.peak_value = peak_value
@@ -64,24 +64,24 @@ class AlarmRecorder:
         alarm.next_repeat_at = None
         duration_sec = round((alarm.cleared_at - alarm.started_at).total_seconds())
         details = HistoryDetails(value=alarm.peak_value, clear_reason=reason, duration_sec=duration_sec)
-        self._record_entry(alarm, HistoryEntryType.ALARM_CLEARED, alarm.cleared_at, details)
-
-    def _record_entry(
-        self, alarm: Alarm, entry_type: HistoryEntryType, created_at: datetime, details: HistoryDetails
-    ) -> None:
-        details.alarm_kind = alarm.kind
-        if alarm.kind is AlarmKind.RULE:
-            details.condition, details.threshold, details.unit = alarm.condition, alarm.threshold, alarm.unit
-        record_history_entry(
-            self._context,
-            alarm.device_id,
-            entry_type,
-            user_id=alarm.cleared_by,
-            channel_id=alarm.channel_id,
-            details=details,
-            created_at=created_at,
+        record_alarm_change(
+            self._context, alarm, HistoryEntryType.ALARM_CLEARED, details, user_id=user_id, created_at=alarm.cleared_at
         )
-        publish_live_event(self._context.session, LiveTopic.ALARMS, alarm.device_id)
+
+
+def create_rule_alarm(rule: AlarmRule, unit: str, started_at: datetime) -> Alarm:
+    return Alarm(
+        kind=AlarmKind.RULE,
+        device_id=rule.device_id,
+        channel_id=rule.channel_id,
+        rule_id=rule.id,
+        condition=rule.condition,
+        threshold=rule.threshold,
+        unit=unit,
+        hold_sec=rule.hold_sec,
+        repeat_min=rule.repeat_min,
+        started_at=started_at,
+    )
 
 
 def create_built_in_alarm(

@@ -1,4 +1,4 @@
-from collections.abc import Callable, Iterator, Sequence
+from collections.abc import Callable, Sequence
 from datetime import datetime
 
 from farpanel.domain.alarms import SENSOR_FAULT_DELAY
@@ -24,9 +24,7 @@ class ChannelMonitor:
         self._recorder = recorder
         self._device = device
         self._channel = channel
-        # Shelving pauses a rule's condition, but not the watch on its sensor.
-        self._detects_faults = bool(rules)
-        self._rule_monitors = [RuleMonitor(recorder, rule) for rule in rules if rule.shelved_until is None]
+        self._rule_monitors = [RuleMonitor(recorder, rule) for rule in rules]
 
     def apply_current_value(self, event_time: EventTime) -> None:
         channel = self._channel
@@ -35,7 +33,8 @@ class ChannelMonitor:
             current = get_linked_current(self._device, channel)
             channel.ir_on, channel.ir_on_timer = detect_ir_state(state, current, channel.ct_threshold, event_time)
         value = get_channel_value(self._device, channel)
-        if self._detects_faults:
+        # Shelving pauses a rule's condition, but not the detection of sensor faults.
+        if self._rule_monitors:
             self._track_sensor_fault(value, event_time)
         for monitor in self._rule_monitors:
             monitor.apply_value(value, event_time)
@@ -48,6 +47,12 @@ class ChannelMonitor:
             self._channel.ir_on, self._channel.ir_on_timer = IrState(True)
             self.apply_current_value(EventTime(ir_timer.ends_at, min(ir_timer.due_at, now)))
 
+    def expire_shelving(self, expiry_time: datetime, now: datetime) -> None:
+        """Start the hold of each rule whose shelving ends by `expiry_time`, counted from that end. Idempotent."""
+        for monitor in self._rule_monitors:
+            if (shelved_until := monitor.rule.shelved_until) and shelved_until <= expiry_time:
+                monitor.apply_value(get_channel_value(self._device, self._channel), EventTime(shelved_until, now))
+
     def expire_alarm_timers(self, is_expired: TimerPredicate) -> None:
         channel = self._channel
         if (fault_timer := channel.fault_timer) and is_expired(fault_timer):
@@ -56,9 +61,12 @@ class ChannelMonitor:
             if (hold_timer := monitor.rule.hold_timer) and is_expired(hold_timer):
                 monitor.raise_alarm(hold_timer.ends_at, get_channel_value(self._device, channel), channel.unit)
 
-    def list_timers(self) -> Iterator[Timer]:
-        hold_timers = (monitor.rule.hold_timer for monitor in self._rule_monitors)
-        return filter(None, (self._channel.ir_on_timer, self._channel.fault_timer, *hold_timers))
+    def list_end_times(self) -> list[datetime]:
+        """Return when each running timer and each shelving ends."""
+        rules = [monitor.rule for monitor in self._rule_monitors]
+        timers = [self._channel.ir_on_timer, self._channel.fault_timer, *(rule.hold_timer for rule in rules)]
+        shelving_end_times = [rule.shelved_until for rule in rules if rule.shelved_until]
+        return [timer.ends_at for timer in timers if timer] + shelving_end_times
 
     def get_steady_range(self) -> SteadyRange | None:
         """Return None if no report value affects the channel."""

@@ -36,6 +36,11 @@ class DeviceMonitor:
         for monitor in self._channel_monitors:
             monitor.expire_ir_timer(self._is_due, self._now)
 
+    def expire_due_shelving(self) -> None:
+        for monitor in self._channel_monitors:
+            monitor.expire_ir_timer(self._is_due, self._now)
+            monitor.expire_shelving(self._now, self._now)
+
     def raise_due_alarms(self) -> None:
         # An IR entry that turns on starts or ends the holds of its rules.
         self.turn_on_due_ir_entries()
@@ -45,9 +50,8 @@ class DeviceMonitor:
     def store_steady_state(self) -> None:
         monitors = self._channel_monitors
         self.device.steady_ranges = list(filter(None, (monitor.get_steady_range() for monitor in monitors)))
-        self.device.steady_until = min(
-            (timer.ends_at for monitor in monitors for timer in monitor.list_timers()), default=None
-        )
+        end_times = [end_time for monitor in monitors for end_time in monitor.list_end_times()]
+        self.device.steady_until = min(end_times, default=None)
 
     def _apply_report(self, report: Report) -> None:
         # The previous values held until this report, so the timers that ended before it expire first.
@@ -65,6 +69,7 @@ class DeviceMonitor:
 
         for monitor in self._channel_monitors:
             monitor.expire_ir_timer(has_ended, self._now)
+            monitor.expire_shelving(measured_at, self._now)
             monitor.expire_alarm_timers(has_ended)
 
     def _is_due(self, timer: Timer) -> bool:

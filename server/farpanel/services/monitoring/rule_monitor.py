@@ -1,11 +1,10 @@
 from datetime import datetime
 
 from farpanel.domain.alarms import Breach, RuleTerms, evaluate_rule, get_steady_rule_range
-from farpanel.domain.enums import AlarmKind
 from farpanel.domain.timers import EventTime
 from farpanel.domain.value_ranges import ValueRange
-from farpanel.models import Alarm, AlarmRule
-from farpanel.services.monitoring.alarm_recorder import AlarmRecorder
+from farpanel.models import AlarmRule
+from farpanel.services.monitoring.alarm_recorder import AlarmRecorder, create_rule_alarm
 
 
 class RuleMonitor:
@@ -17,6 +16,8 @@ class RuleMonitor:
         self._terms = RuleTerms(rule.condition, rule.threshold, rule.deadband, rule.hold_sec)
 
     def apply_value(self, value: float | None, event_time: EventTime) -> None:
+        if self.rule.shelved_until and event_time.measured_at < self.rule.shelved_until:
+            return
         previous_breach = self._get_breach()
         breach = evaluate_rule(self._terms, previous_breach, value, event_time)
         if breach == previous_breach:
@@ -31,25 +32,14 @@ class RuleMonitor:
 
     def raise_alarm(self, started_at: datetime, value: float | None, unit: str) -> None:
         rule = self.rule
-        alarm = Alarm(
-            kind=AlarmKind.RULE,
-            device_id=rule.device_id,
-            channel_id=rule.channel_id,
-            rule_id=rule.id,
-            condition=rule.condition,
-            threshold=rule.threshold,
-            unit=unit,
-            hold_sec=rule.hold_sec,
-            repeat_min=rule.repeat_min,
-            started_at=started_at,
-            trigger_value=rule.hold_peak_value if value is None else value,
-            peak_value=rule.hold_peak_value,
-        )
+        alarm = create_rule_alarm(rule, unit, started_at)
+        alarm.trigger_value = rule.hold_peak_value if value is None else value
+        alarm.peak_value = rule.hold_peak_value
         self._recorder.raise_alarm(alarm)
         rule.clear_hold()
 
     def get_steady_range(self) -> ValueRange:
-        return get_steady_rule_range(self._terms, self._get_breach())
+        return ValueRange() if self.rule.shelved_until else get_steady_rule_range(self._terms, self._get_breach())
 
     def _get_breach(self) -> Breach | None:
         alarm = self._recorder.get_active_alarm(self.rule.id)

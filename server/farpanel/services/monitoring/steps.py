@@ -1,6 +1,5 @@
 """Scheduler steps for the timers that expire without a report."""
 
-import logging
 from collections.abc import Callable, Sequence
 from uuid import UUID
 
@@ -11,14 +10,9 @@ from farpanel.domain.enums import AlarmKind
 from farpanel.domain.reports import CONTACT_TIMEOUT
 from farpanel.models import Alarm, AlarmRule, Channel, Device
 from farpanel.services.context import ServiceContext
-from farpanel.services.device_locks import lock_devices, update_each_device
+from farpanel.services.device_locks import update_due_devices
 from farpanel.services.monitoring.device_monitor import DeviceMonitor
 from farpanel.services.monitoring.persistence import monitor_devices
-
-logger = logging.getLogger(__name__)
-
-# The rest waits for the next tick, so that a relay server outage never keeps many devices locked for long.
-MAX_DEVICES_PER_STEP = 100
 
 
 def turn_on_due_ir_entries(context: ServiceContext) -> None:
@@ -50,22 +44,6 @@ def raise_due_offline_alarms(context: ServiceContext) -> None:
         ~Device.online, Device.last_seen <= context.get_now() - OFFLINE_ALARM_DELAY, ~has_offline_alarm
     )
     _update_due_monitors(context, statement, lambda monitor: monitor.connection.raise_due_offline_alarm())
-
-
-def update_due_devices(
-    context: ServiceContext, device_id_statement: Select[UUID], update_devices: Callable[[Sequence[Device]], None]
-) -> None:
-    """Lock a bounded batch of devices, update them and commit. `update_devices` rechecks what is due."""
-    device_ids = context.session.scalars(device_id_statement.distinct().limit(MAX_DEVICES_PER_STEP)).all()
-    if not device_ids:
-        return
-    try:
-        update_devices(lock_devices(context.session, device_ids))
-        context.session.commit()
-    except Exception:
-        context.session.rollback()
-        logger.exception("Batch update failed for device_count=%d; retrying each device alone", len(device_ids))
-        update_each_device(context, device_ids, lambda _context, device: update_devices([device]))
 
 
 def _update_due_monitors(

@@ -13,6 +13,7 @@ _ALARM_FACTS = (
         Alarm.id,
         Alarm.kind,
         Device.name.label("device_name"),
+        Device.online.label("device_online"),
         Channel.name.label("channel_name"),
         case((Alarm.condition == AlarmCondition.ON, Channel.on_text), else_=Channel.off_text).label("state_text"),
         Alarm.condition,

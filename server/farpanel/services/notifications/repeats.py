@@ -3,6 +3,7 @@
 from collections.abc import Mapping, Sequence
 from dataclasses import replace
 from datetime import timedelta
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -13,30 +14,26 @@ from farpanel.domain.enums import NotificationMedium
 from farpanel.models import Alarm, Channel, Device, Notification
 from farpanel.services.channel_values import get_channel_value
 from farpanel.services.context import ServiceContext
-from farpanel.services.device_locks import lock_devices
+from farpanel.services.device_locks import update_due_devices
 from farpanel.services.notifications.alarm_facts import load_alarm_facts
 from farpanel.services.notifications.outbox import create_alarm_message, enqueue_messages
 from farpanel.services.notifications.recipients import load_alarm_recipients
 
-# Bounds how long one run holds device locks.
-MAX_DEVICES_PER_RUN = 200
-
 
 def enqueue_due_repeats(context: ServiceContext) -> None:
-    session, now = context.session, context.get_now()
-    is_due = Alarm.next_repeat_at <= now
-    device_ids = session.scalars(
-        select(Alarm.device_id).where(is_due).order_by(Alarm.next_repeat_at).limit(MAX_DEVICES_PER_RUN)
-    ).all()
-    if not device_ids:
-        return
-    devices = {device.id: device for device in lock_devices(session, device_ids)}
-    alarms = session.scalars(select(Alarm).where(is_due, Alarm.device_id.in_(device_ids))).all()
+    statement = select(Alarm.device_id).where(Alarm.next_repeat_at <= context.get_now())
+    update_due_devices(context, statement, partial(_repeat_due_alarms, context))
+
+
+def _repeat_due_alarms(context: ServiceContext, devices: Sequence[Device]) -> None:
+    now = context.get_now()
+    devices_by_id = {device.id: device for device in devices}
+    statement = select(Alarm).where(Alarm.next_repeat_at <= now, Alarm.device_id.in_(devices_by_id))
+    alarms = context.session.scalars(statement).all()
     for alarm in alarms:
         is_repeating = alarm.ack_at is None and alarm.cleared_at is None and alarm.repeat_min > 0
         alarm.next_repeat_at = now + timedelta(minutes=alarm.repeat_min) if is_repeating else None
-    _enqueue_repeats(context, devices, [alarm for alarm in alarms if alarm.next_repeat_at is not None])
-    session.commit()
+    _enqueue_repeats(context, devices_by_id, [alarm for alarm in alarms if alarm.next_repeat_at is not None])
 
 
 def _enqueue_repeats(context: ServiceContext, devices: Mapping[UUID, Device], alarms: Sequence[Alarm]) -> None:
