@@ -204,7 +204,7 @@ describe("moving in time", () => {
     await openTrends({ params: OLD_ALARM_PARAMS });
     await pressControl("button", "Back to now");
     // Before its first layout, the tab view unmounts every tab that is not focused.
-    fireEvent(screen.getByRole("tab", { name: "Trends" }), "layout", {
+    fireEvent(screen.getByRole("button", { name: "Earlier" }), "layout", {
       nativeEvent: { layout: { width: 390, height: 700 } },
     });
 
