@@ -22,12 +22,12 @@ from farpanel.runtime.jobs import (
     register_job,
 )
 from farpanel.runtime.logs import configure_logging
-from farpanel.services.commands.waiting import claim_due_commands, send_waiting_command
+from farpanel.services.commands.waiting import lease_due_commands, send_waiting_command
 from farpanel.services.context import ServiceContextFactory
 from farpanel.services.devices.claim_releases import lease_due_claim_releases, run_claim_release
-from farpanel.services.exports.cleanup import claim_due_export_cleanups, run_export_cleanup
-from farpanel.services.exports.writing import claim_due_exports, run_export
-from farpanel.services.notifications.delivery import claim_due_emails, claim_due_pushes, send_emails, send_pushes
+from farpanel.services.exports.cleanup import lease_due_export_cleanups, run_export_cleanup
+from farpanel.services.exports.writing import lease_due_exports, run_export
+from farpanel.services.notifications.delivery import lease_due_emails, lease_due_pushes, send_emails, send_pushes
 from farpanel.settings import Settings, load_settings
 
 logger = logging.getLogger(__name__)
@@ -35,12 +35,12 @@ logger = logging.getLogger(__name__)
 THREADS_PER_QUEUE = 8
 
 JOBS: tuple[Job[Any], ...] = (
-    Job(claim_due_commands, send_waiting_command, JobQueue.COMMANDS),
-    Job(claim_due_pushes, send_pushes, JobQueue.PUSHES),
-    Job(claim_due_emails, send_emails, JobQueue.EMAILS),
+    Job(lease_due_commands, send_waiting_command, JobQueue.COMMANDS),
+    Job(lease_due_pushes, send_pushes, JobQueue.PUSHES),
+    Job(lease_due_emails, send_emails, JobQueue.EMAILS),
     Job(lease_due_claim_releases, run_claim_release, JobQueue.BACKGROUND, interval_seconds=1),
-    Job(claim_due_exports, run_export, JobQueue.BACKGROUND),
-    Job(claim_due_export_cleanups, run_export_cleanup, JobQueue.BACKGROUND, interval_seconds=5),
+    Job(lease_due_exports, run_export, JobQueue.BACKGROUND),
+    Job(lease_due_export_cleanups, run_export_cleanup, JobQueue.BACKGROUND, interval_seconds=5),
 )
 
 

@@ -1,4 +1,4 @@
-"""The control page, and the routes with which it and the tests steer the simulator."""
+"""The control page, and the routes with which it and the tests control the simulator."""
 
 from datetime import UTC, datetime
 from http import HTTPStatus

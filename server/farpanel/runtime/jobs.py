@@ -11,7 +11,7 @@ from celery import Celery
 from farpanel.runtime.steps import Step
 from farpanel.services.context import ServiceContext, ServiceContextFactory
 
-# Without timeouts, a broker that stops answering would block its client for good.
+# Without timeouts, a broker that stops answering would block its client indefinitely.
 REDIS_TRANSPORT_OPTIONS = {"socket_connect_timeout": 5, "socket_timeout": 5, "socket_keepalive": True}
 
 Key = TypeVar("Key")
@@ -29,9 +29,9 @@ class JobQueue(StrEnum):
 
 @dataclass(frozen=True)
 class Job(Generic[Key]):
-    """The scheduler calls `claim`, which leases due rows and commits. A worker calls `run` with each key."""
+    """The scheduler calls `lease`, which reserves due rows and commits. A worker calls `run` with each key."""
 
-    claim: Callable[[ServiceContext], Sequence[Key]]
+    lease: Callable[[ServiceContext], Sequence[Key]]
     run: Callable[[ServiceContext, Key], None]
     queue: JobQueue
     interval_seconds: float = 0
@@ -57,9 +57,9 @@ def create_celery_app(broker_url: str, transport_options: TransportOptions | Non
 
 
 def create_dispatch_step(job: Job[Key], enqueue_job: Callable[[Job[Key], Key], None]) -> Step:
-    @wraps(job.claim)
+    @wraps(job.lease)
     def dispatch_jobs(context: ServiceContext) -> None:
-        keys = job.claim(context)
+        keys = job.lease(context)
         # Returns the connection to the pool, because the broker may be slow.
         context.session.close()
         for key in keys:

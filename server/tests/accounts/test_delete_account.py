@@ -1,5 +1,3 @@
-from uuid import uuid4
-
 import pytest
 
 from tests.support.accounts import (
@@ -11,9 +9,10 @@ from tests.support.accounts import (
     request_code,
     sign_in_with_password,
 )
+from tests.support.commands import post_relay_command
 from tests.support.database import dump_database
-from tests.support.factory import get_channel_id
 from tests.support.published_events import capture_published_events
+from tests.support.raised_alarms import raise_alarm
 from tests.support.responses import get_error, get_field_errors, list_item_values
 
 
@@ -23,17 +22,12 @@ def delete_account(client, *confirmed_devices):
 
 
 @pytest.fixture
-def active_operator(operator, owner, device, webhook, clock):
+def active_operator(operator, owner, device, webhook):
     """An operator who was notified of an alarm, acknowledged it and sent a command."""
     register_push_token(operator, "operator-phone")
-    rule = {"channelId": get_channel_id(device, "temp"), "condition": "above", "threshold": 8}
-    owner.post(f"/devices/{device.id}/alarm-rules", rule | {"holdSec": 0, "repeatMin": 0})
-    clock.advance(seconds=1)
-    webhook.post_report(device, temp=9)
-    [alarm_id] = list_item_values(operator.get("/alarms"), "id")
-    operator.post(f"/alarms/{alarm_id}/acknowledge")
-    command = {"id": str(uuid4()), "channelId": get_channel_id(device, "relay"), "type": "set", "value": 1}
-    operator.post(f"/devices/{device.id}/commands", command)
+    alarm = raise_alarm(owner, webhook, device)
+    operator.post(f"/alarms/{alarm['id']}/acknowledge")
+    post_relay_command(operator, device)
     return operator
 
 

@@ -1,15 +1,11 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from farpanel.models import AuthToken, Invitation, OneTimeCode, RateLimitCounter, User
 from tests.support.accounts import post_invitation, request_code
-
-
-def count_rows(context_factory, model):
-    with context_factory.open_context() as context:
-        return context.session.scalar(select(func.count()).select_from(model))
+from tests.support.records import count_rows
 
 
 @pytest.mark.parametrize(
@@ -21,21 +17,21 @@ def count_rows(context_factory, model):
         (AuthToken, timedelta(days=90)),
     ],
 )
-def test_row_is_purged_at_its_expiry(owner, device, gateways, scheduler, context_factory, model, lifetime):
+def test_row_is_purged_at_its_expiry(owner, device, gateways, scheduler, factory, model, lifetime):
     request_code(owner, gateways)
     post_invitation(owner, device, "invited@example.com")
 
     scheduler.advance_clock(seconds=lifetime.total_seconds() - 1)
-    assert count_rows(context_factory, model) == 1
+    assert count_rows(factory, model) == 1
     scheduler.advance_clock(seconds=1)
-    assert count_rows(context_factory, model) == 0
+    assert count_rows(factory, model) == 0
 
 
 @pytest.mark.usefixtures("owner", "guest")
-def test_only_guests_without_a_token_are_purged(scheduler, context_factory):
+def test_only_guests_without_a_token_are_purged(scheduler, factory):
     scheduler.advance_clock(days=89)
-    assert count_rows(context_factory, User) == 2
+    assert count_rows(factory, User) == 2
     scheduler.advance_clock(days=1)
 
-    with context_factory.open_context() as context:
+    with factory.open_context() as context:
         assert context.session.scalars(select(User.display_name)).all() == ["Owner"]

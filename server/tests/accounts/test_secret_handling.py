@@ -63,7 +63,7 @@ def test_no_job_argument_holds_a_secret(app, gateways, context_factory):
     secrets = run_account_flows(app, gateways)
 
     with context_factory.open_context() as context:
-        arguments = [key for job in JOBS for key in job.claim(context)]
+        arguments = [key for job in JOBS for key in job.lease(context)]
 
     assert arguments != []
     assert find_secrets([*secrets, PUSH_TOKEN, EMAIL], repr(arguments)) == []

@@ -1,4 +1,4 @@
-"""Each test spoils one part of a valid request to every operation of the OpenAPI file."""
+"""Each test invalidates one part of a valid request to every operation of the OpenAPI file."""
 
 import json
 import re

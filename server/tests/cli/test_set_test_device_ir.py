@@ -1,6 +1,6 @@
-from uuid import uuid4
-
 import pytest
+
+from tests.support.commands import press_ir_button
 
 ON_PAYLOAD = "AP8C/Q=="
 ON_OFF_OPTIONS = ("--on", ON_PAYLOAD, "--off", "AP+YZw==")
@@ -16,8 +16,7 @@ def test_guest_can_send_the_code(run_command, guest, shared_device, webhook, gat
     run_command("set-test-device-ir", "--ct-index", "1", *ON_OFF_OPTIONS)
     [entry] = list_ir_entries(guest, shared_device)
 
-    command = {"id": str(uuid4()), "channelId": entry["id"], "type": "irSend", "value": 1}
-    guest.post(f"/devices/{shared_device.id}/commands", command)
+    press_ir_button(guest, entry, "on")
 
     assert [sent.command.payload for sent in gateways.relay_server.sent_commands] == [ON_PAYLOAD]
 

@@ -3,7 +3,7 @@ from uuid import UUID
 
 import pytest
 
-from farpanel.services.commands.waiting import claim_due_commands, send_waiting_command
+from farpanel.services.commands.waiting import lease_due_commands, send_waiting_command
 from tests.support.commands import get_outcome, list_sent_commands, post_analog_command, post_relay_command
 from tests.support.concurrency import run_concurrently
 
@@ -16,9 +16,9 @@ def next_command(owner, online_device, command, webhook):
     return waiting_command
 
 
-def run_claim(context_factory):
+def lease_commands(context_factory):
     with context_factory.open_context() as context:
-        return claim_due_commands(context)
+        return lease_due_commands(context)
 
 
 def run_send_job(context_factory, command):
@@ -110,13 +110,13 @@ def test_job_of_a_deleted_device_sends_nothing(owner, online_device, next_comman
     assert list_sent_states(gateways) == [True]
 
 
-def test_leased_command_is_not_claimed_again(next_command, context_factory):
-    assert [run_claim(context_factory), run_claim(context_factory)] == [[UUID(next_command["id"])], []]
+def test_leased_command_is_not_leased_again(next_command, context_factory):
+    assert [lease_commands(context_factory), lease_commands(context_factory)] == [[UUID(next_command["id"])], []]
 
 
 @pytest.mark.usefixtures("next_command")
 def test_lost_job_is_replaced_when_its_lease_ends(context_factory, gateways, scheduler):
-    run_claim(context_factory)
+    lease_commands(context_factory)
 
     scheduler.advance_clock(seconds=2)
 

@@ -1,11 +1,10 @@
 import logging
 
 import pytest
-from sqlalchemy import text
 
 from farpanel.gateways.relay_server import ModemConfigCommand, NotDeliveredError, UnknownOutcomeError
-from farpanel.models import Base
 from tests.support.commands import get_outcome, list_sent_commands, post_command, post_relay_command
+from tests.support.database import dump_database
 from tests.support.responses import get_error, get_field_errors
 
 SSID = "Packing shed"
@@ -19,12 +18,6 @@ def post_config(client, device, **fields):
 def get_connection(client, device):
     body = client.get(f"/devices/{device.id}").json
     return {"connType": body["connType"], "ssid": body["wifiConfig"]["ssid"], "pending": body["wifiConfig"]["pending"]}
-
-
-def dump_database(context_factory):
-    with context_factory.engine.connect() as connection:
-        statements = [text(f"SELECT CAST(record AS text) FROM {name} AS record") for name in Base.metadata.tables]
-        return "\n".join(row for statement in statements for row in connection.scalars(statement))
 
 
 def test_ssid_and_password_reach_the_relay_server_untrimmed(owner, online_device, gateways):
@@ -137,11 +130,11 @@ def test_password_is_in_no_table_log_or_response(owner, online_device, webhook, 
     context_factory.gateways.relay_server.error = error
 
     response = post_config(owner, online_device)
-    dump_before_ack = dump_database(context_factory)
+    dump_before_ack = dump_database(context_factory.engine)
     webhook.post_ack(online_device, response.json["id"], "failed", error=f"Wrong key {PASSWORD}")
 
     assert SSID in dump_before_ack
-    assert PASSWORD not in dump_before_ack + dump_database(context_factory) + caplog.text + response.text
+    assert PASSWORD not in dump_before_ack + dump_database(context_factory.engine) + caplog.text + response.text
 
 
 @pytest.mark.parametrize("password", [PASSWORD[:7], PASSWORD * 4])

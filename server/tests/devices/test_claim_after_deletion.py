@@ -4,20 +4,17 @@ import pytest
 
 from tests.support.accounts import post_invitation
 from tests.support.factory import get_channel_id
+from tests.support.raised_alarms import raise_alarm
 from tests.support.responses import list_item_values
 
 pytestmark = pytest.mark.usefixtures("operator")
 
 
 @pytest.fixture
-def used_device(owner, device, webhook, clock):
-    rule = {"channelId": get_channel_id(device, "temp"), "condition": "above", "threshold": 8}
-    owner.post(f"/devices/{device.id}/alarm-rules", rule | {"holdSec": 0, "repeatMin": 0})
+def used_device(owner, device, webhook):
     owner.patch(f"/channels/{get_channel_id(device, 'relay')}", {"name": "Compressor"})
     post_invitation(owner, device, "invited@example.com")
-    clock.advance(seconds=1)
-    webhook.post_report(device, temp=9)
-    assert owner.get(f"/devices/{device.id}").json["activeAlarmCount"] == 1
+    raise_alarm(owner, webhook, device)
     return device
 
 

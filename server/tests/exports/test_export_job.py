@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import event, text
 
 from farpanel.gateways.file_storage import FileStorageError
-from farpanel.services.exports.writing import claim_due_exports, run_export
+from farpanel.services.exports.writing import lease_due_exports, run_export
 
 
 @pytest.fixture
@@ -42,7 +42,7 @@ def test_storage_failure_is_reported(gateways, scheduler, get_export):
 
 def test_export_survives_a_lost_broker_message(factory, scheduler, get_export):
     with factory.open_context() as context:
-        claim_due_exports(context)
+        lease_due_exports(context)
 
     scheduler.advance_clock(seconds=30)
 

@@ -48,22 +48,22 @@ def clock(clock):
 def connect_client(server_url):
     clients = []
 
-    def connect(auth, **websocket_options):
+    def create_connected_client(auth, **websocket_options):
         client = LiveClient(**websocket_options)
         clients.append(client)
         client.connect(server_url, auth)
         return client
 
-    yield connect
+    yield create_connected_client
     for client in clients:
         client.close()
 
 
 @pytest.fixture
 def subscribe_user(connect_client):
-    def subscribe(api_client, **websocket_options):
+    def create_subscribed_client(api_client, **websocket_options):
         client = connect_client({"token": api_client.token}, **websocket_options)
         client.wait_for_event("heartbeat")
         return client
 
-    return subscribe
+    return create_subscribed_client

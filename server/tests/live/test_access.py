@@ -5,12 +5,12 @@ import pytest
 def collect_device_ids(webhook, shared_device):
     """Return the device ids of a client's events up to now. A report of the test device marks the end."""
 
-    def collect(client):
+    def collect_client_device_ids(client):
         webhook.post_report(shared_device)
         events = client.collect_events_until("invalidate", resource="history", deviceId=str(shared_device.id))
         return {payload.get("deviceId") for _, payload in events}
 
-    return collect
+    return collect_client_device_ids
 
 
 def test_non_member_gets_no_event(subscribe_user, owner, non_member, device, webhook, collect_device_ids):

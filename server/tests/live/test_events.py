@@ -1,7 +1,5 @@
-from uuid import uuid4
-
 from farpanel.api.live.forwarder import MAX_DEVICE_STATES_PER_PASS
-from tests.support.factory import get_channel_id
+from tests.support.commands import post_relay_command
 from tests.support.raised_alarms import raise_alarm
 from tests.support.relay_events import build_report
 
@@ -41,9 +39,8 @@ def test_guest_gets_the_state_of_the_test_device(subscribe_user, guest, shared_d
 def test_other_member_sees_a_command_become_pending_and_then_done(subscribe_user, owner, operator, device, webhook):
     webhook.post_report(device)
     client = subscribe_user(operator)
-    command = {"id": str(uuid4()), "type": "set", "channelId": get_channel_id(device, "relay"), "value": 1}
 
-    owner.post(f"/devices/{device.id}/commands", command)
+    command = post_relay_command(owner, device).json
     client.wait_for_event("command", status="pending")
     webhook.post_ack(device, command["id"])
 

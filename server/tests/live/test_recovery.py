@@ -11,11 +11,11 @@ TERMINATE_CONNECTIONS = text(
 
 @pytest.fixture
 def terminate_connections(context_factory):
-    def terminate(application_name):
+    def terminate_backends(application_name):
         with context_factory.engine.connect() as connection:
             connection.execute(TERMINATE_CONNECTIONS, {"application_name": application_name})
 
-    return terminate
+    return terminate_backends
 
 
 def test_killed_listen_connection_leads_to_invalidate_all_and_new_events(

@@ -3,7 +3,7 @@ from sqlalchemy import select
 
 from farpanel.gateways.mail import MailError
 from farpanel.models import Notification
-from farpanel.services.notifications.delivery import claim_due_pushes, send_pushes
+from farpanel.services.notifications.delivery import lease_due_pushes, send_pushes
 from farpanel.services.notifications.leases import start_attempt
 
 pytestmark = pytest.mark.usefixtures("alarm")
@@ -67,7 +67,7 @@ def test_failure_log_holds_no_push_token(scheduler, gateways, caplog):
 
 def test_push_whose_job_was_lost_is_sent_when_its_lease_ends(context_factory, scheduler, gateways):
     with context_factory.open_context() as context:
-        claim_due_pushes(context)
+        lease_due_pushes(context)
 
     scheduler.advance_clock(seconds=9)
     count_during_lease = len(gateways.push.sent_messages)
@@ -78,7 +78,7 @@ def test_push_whose_job_was_lost_is_sent_when_its_lease_ends(context_factory, sc
 
 def test_push_whose_worker_died_during_the_attempt_is_sent_again(context_factory, scheduler, gateways):
     with context_factory.open_context() as context:
-        start_attempt(context, *claim_due_pushes(context))
+        start_attempt(context, *lease_due_pushes(context))
 
     scheduler.advance_clock(seconds=30)
 
@@ -87,7 +87,7 @@ def test_push_whose_worker_died_during_the_attempt_is_sent_again(context_factory
 
 def test_job_that_arrives_twice_sends_once(context_factory, gateways):
     with context_factory.open_context() as context:
-        [lease_id] = claim_due_pushes(context)
+        [lease_id] = lease_due_pushes(context)
         send_pushes(context, lease_id)
         send_pushes(context, lease_id)
 

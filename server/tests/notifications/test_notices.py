@@ -2,7 +2,7 @@ import pytest
 
 from farpanel.domain.enums import PushPlatform
 from farpanel.models import PushToken
-from farpanel.services.notifications.delivery import claim_due_emails
+from farpanel.services.notifications.delivery import lease_due_emails
 from farpanel.services.notifications.outbox import enqueue_email, enqueue_notice, enqueue_pushes
 
 DELETED_TOKEN = PushToken(token="old-phone", platform=PushPlatform.IOS)
@@ -70,4 +70,4 @@ def test_at_most_32_jobs_wait_for_a_worker(context):
     for index in range(40):
         enqueue_email(context, f"invitee{index}@example.com", "Subject", "Body")
 
-    assert [len(claim_due_emails(context)), len(claim_due_emails(context))] == [32, 0]
+    assert [len(lease_due_emails(context)), len(lease_due_emails(context))] == [32, 0]

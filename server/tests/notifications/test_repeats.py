@@ -8,13 +8,13 @@ from tests.support.records import corrupt_report_values
 def advance_clock(clock, webhook, device, scheduler):
     """Move the clock while the device keeps reporting, so that no offline alarm interferes."""
 
-    def advance(temperature=9.2, **duration):
+    def advance_with_report(temperature=9.2, **duration):
         scheduler.run_due_work()
         clock.advance(**duration)
         report_temperature(webhook, device, temperature)
         scheduler.run_due_work()
 
-    return advance
+    return advance_with_report
 
 
 def list_repeat_bodies(gateways):
@@ -43,9 +43,8 @@ def test_push_repeats_at_each_interval_with_the_current_value(advance_clock, gat
 def test_email_is_not_repeated(advance_clock, gateways):
     advance_clock(minutes=10)
 
-    assert [mail.recipient for mail in gateways.mail.sent_mails if "high" in mail.subject].count(
-        "owner@example.com"
-    ) == 1
+    recipients = [mail.recipient for mail in gateways.mail.sent_mails]
+    assert sorted(recipients) == ["operator@example.com", "owner@example.com"]
 
 
 def test_interval_of_zero_never_repeats(owner, device, factory, webhook, advance_clock, gateways):

@@ -1,10 +1,10 @@
 import pytest
-from sqlalchemy import event
 
 from farpanel.models import AlarmRule, FavoriteChannel
 from tests.support.clock import START_TIME
 from tests.support.factory import get_channel_id
 from tests.support.records import offset_time, save_report, save_reports, update_channel
+from tests.support.statements import capture_statements
 
 
 def get_bars(client, path="/sparklines"):
@@ -88,11 +88,10 @@ def test_account_without_favorites_has_no_sparklines(owner):
 def test_query_count_does_not_depend_on_the_device_count(factory, context_factory, owner, device, non_member):
     for _ in range(5):
         factory.create_device(non_member)
-    statements = []
-    event.listen(context_factory.engine, "after_cursor_execute", lambda *arguments: statements.append(arguments))
-    get_bars(owner)
-    single_device_count = len(statements)
 
-    get_bars(non_member)
+    with capture_statements(context_factory.engine) as single_device_statements:
+        get_bars(owner)
+    with capture_statements(context_factory.engine) as statements:
+        get_bars(non_member)
 
-    assert len(statements) == 2 * single_device_count
+    assert len(statements) == len(single_device_statements)

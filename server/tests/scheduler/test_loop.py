@@ -30,12 +30,12 @@ def create_loop(context_factory, clock):
 
 @pytest.fixture
 def run_tick(clock):
-    def run(loop, after_seconds=0):
+    def run_due_steps(loop, after_seconds=0):
         clock.advance(seconds=after_seconds)
         for thread in loop.start_due_steps():
             thread.join()
 
-    return run
+    return run_due_steps
 
 
 @pytest.fixture

@@ -13,8 +13,9 @@ from farpanel.api.schemas.relay_server_events import (
     RelayServerEventsResponse,
 )
 from farpanel.domain.reports import MAX_CLOCK_SKEW, Disconnect, Report
+from farpanel.services.commands.acks import Ack
 from farpanel.services.errors import ErrorCode, ServiceError
-from farpanel.services.ingest.batches import CommandResult, EventBatch, ingest_batch
+from farpanel.services.ingest.batches import EventBatch, ingest_batch
 
 logger = logging.getLogger(__name__)
 
@@ -55,8 +56,8 @@ def _build_batch(
         if isinstance(event, MalformedEvent):
             rejections.append(RejectedEventResponse(index=index, reason=event.reason))
         elif event.type == "ack":
-            result = CommandResult(event.command_id, event.status == "done", event.error, event.payload)
-            batch.results_by_serial[event.serial].append(result)
+            ack = Ack(event.command_id, event.status == "done", event.error, event.payload)
+            batch.acks_by_serial[event.serial].append(ack)
         elif event.measured_at > max_measured_at:
             rejections.append(RejectedEventResponse(index=index, reason=_FUTURE_EVENT_REASON))
         elif event.type == "report":

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import Select, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -11,15 +11,18 @@ from farpanel.services.permissions import Permission, get_permitted_resource, re
 
 
 def list_favorite_channels(session: Session, user: User) -> list[Channel]:
-    """Return the starred channels that `user` can still see, in the order in which they were starred."""
+    """Return the channels in the order in which they were starred."""
+    return list(session.scalars(select_favorite_channels(user).order_by(FavoriteChannel.created_at, Channel.id)))
+
+
+def select_favorite_channels(user: User) -> Select[Channel]:
+    """Select the starred channels that `user` can still see, or refuse a guest."""
     require_account(user)
-    statement = (
+    return (
         select(Channel)
         .join(FavoriteChannel)
         .where(FavoriteChannel.user_id == user.id, Channel.device_id.in_(select_visible_device_ids(user.id)))
-        .order_by(FavoriteChannel.created_at, Channel.id)
     )
-    return list(session.scalars(statement))
 
 
 def star_channel(context: ServiceContext, user: User, channel_id: UUID) -> None:

@@ -17,23 +17,22 @@ logger = logging.getLogger(__name__)
 
 @dataclass(frozen=True)
 class Ack:
-    device_id: UUID
     command_id: UUID
     succeeded: bool
     error: str | None = field(default=None, repr=False)
     payload: str | None = None
 
 
-def apply_acks(context: ServiceContext, acks: Sequence[Ack]) -> int:
-    """Return the number of acks that were not ignored. The caller holds the locks of their devices, and commits."""
+def apply_acks(context: ServiceContext, acks: Sequence[tuple[UUID, Ack]]) -> int:
+    """Each ack comes with the id of its locked device. Return the number that were not ignored; the caller commits."""
     if not acks:
         return 0
-    statement = select(Command).where(Command.id.in_({ack.command_id for ack in acks}))
+    statement = select(Command).where(Command.id.in_({ack.command_id for _, ack in acks}))
     commands = context.session.scalars(statement.execution_options(populate_existing=True))
     commands_by_key = {(command.device_id, command.id): command for command in commands}
     applied_count = 0
-    for ack in acks:
-        command = commands_by_key.get((ack.device_id, ack.command_id))
+    for device_id, ack in acks:
+        command = commands_by_key.get((device_id, ack.command_id))
         if command is not None and _is_awaiting_ack(command):
             _apply_ack(context, command, ack)
             applied_count += 1

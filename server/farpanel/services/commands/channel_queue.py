@@ -1,4 +1,4 @@
-"""Reads the state that decides whose turn it is on a channel."""
+"""Reads the state that decides which command of a channel is sent next."""
 
 from datetime import datetime
 from uuid import UUID

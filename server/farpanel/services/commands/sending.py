@@ -30,7 +30,7 @@ logger = logging.getLogger(__name__)
 
 
 def send_channel_command(context: ServiceContext, device: Device, command: Command) -> None:
-    """Commit the transaction that holds the lock of `device`, and send `command` if it is its turn."""
+    """Commit the transaction that holds the lock of `device`, and send `command` if it is ready."""
     module_command = _prepare_module_command(context, device, command) if is_ready_to_send(context, command) else None
     if module_command is None:
         context.session.commit()

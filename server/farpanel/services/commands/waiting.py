@@ -1,4 +1,4 @@
-"""The background job that sends a command which had to wait for its turn."""
+"""The background job that sends a command which had to wait in its channel's queue."""
 
 from datetime import timedelta
 from uuid import UUID
@@ -17,8 +17,8 @@ from farpanel.services.device_locks import lock_device
 LEASE_DURATION = timedelta(seconds=2)
 
 
-def claim_due_commands(context: ServiceContext) -> list[UUID]:
-    """Lease the waiting commands whose turn has come, and return their ids."""
+def lease_due_commands(context: ServiceContext) -> list[UUID]:
+    """Lease the waiting commands that are ready to send, and return their ids."""
     now = context.get_now()
     # SKIP LOCKED never waits, so this writer cannot deadlock without the device lock.
     statement = (

@@ -18,19 +18,19 @@ logger = logging.getLogger(__name__)
 RETRY_DELAY = timedelta(minutes=5)
 # The row stays this long after its file, so that a client gets the status `expired` instead of 404.
 EXPIRED_ROW_LIFETIME = timedelta(days=7)
-MAX_CLEANUPS_PER_CLAIM = 100
+MAX_CLEANUPS_PER_TICK = 100
 
 _IS_ORPHANED = or_(Export.device_id.is_(None), Export.user_id.is_(None))
 
 
-def claim_due_export_cleanups(context: ServiceContext) -> Sequence[UUID]:
+def lease_due_export_cleanups(context: ServiceContext) -> Sequence[UUID]:
     now = context.get_now()
     due_ids = (
         select(Export.id)
         # An unfinished export is left alone, because its worker could upload the file after the deletion.
         .where(Export.next_attempt_at.is_(None))
         .where(Export.next_cleanup_at <= now, or_(Export.expires_at <= now, _IS_ORPHANED))
-        .limit(MAX_CLEANUPS_PER_CLAIM)
+        .limit(MAX_CLEANUPS_PER_TICK)
         .with_for_update(skip_locked=True)
     )
     export_ids = context.session.scalars(

@@ -44,7 +44,7 @@ class _LeaseLostError(Exception):
     """Another worker has started a later attempt."""
 
 
-def claim_due_exports(context: ServiceContext) -> list[UUID]:
+def lease_due_exports(context: ServiceContext) -> list[UUID]:
     now = context.get_now()
     statement = select(Export).where(Export.next_attempt_at <= now).with_for_update(skip_locked=True)
     exports = context.session.scalars(statement).all()

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, field
-from typing import NamedTuple, TypeGuard
+from typing import TypeGuard
 from uuid import UUID
 
 from farpanel.domain.reports import DeviceEvent, Report, select_new_events
@@ -19,24 +19,17 @@ from farpanel.services.readings.recording import record_readings
 _NewEvents = Sequence[tuple[DeviceRow, list[DeviceEvent]]]
 
 
-class CommandResult(NamedTuple):
-    command_id: UUID
-    succeeded: bool
-    error: str | None
-    payload: str | None
-
-
 @dataclass
 class EventBatch:
     """Each list is in the order of delivery."""
 
     events_by_serial: defaultdict[str, list[DeviceEvent]] = field(default_factory=lambda: defaultdict(list))
-    results_by_serial: defaultdict[str, list[CommandResult]] = field(default_factory=lambda: defaultdict(list))
+    acks_by_serial: defaultdict[str, list[Ack]] = field(default_factory=lambda: defaultdict(list))
 
 
 def ingest_batch(context: ServiceContext, batch: EventBatch) -> int:
     """Commit `batch`, and return the number of its events that were not ignored."""
-    rows = _lock_claimed_devices(context, batch.events_by_serial.keys() | batch.results_by_serial.keys())
+    rows = _lock_claimed_devices(context, batch.events_by_serial.keys() | batch.acks_by_serial.keys())
     new_events = [
         (row, events)
         for row in rows
@@ -44,9 +37,8 @@ def ingest_batch(context: ServiceContext, batch: EventBatch) -> int:
     ]
     accepted_count = _apply_events(context, new_events)
     _record_readings(context, new_events)
-    acks = [Ack(row.id, *result) for row in rows for result in batch.results_by_serial.get(row.serial, ())]
-    if acks:
-        accepted_count += apply_acks(context, acks)
+    acks = [(row.id, ack) for row in rows for ack in batch.acks_by_serial.get(row.serial, ())]
+    accepted_count += apply_acks(context, acks)
     context.session.commit()
     return accepted_count
 

@@ -44,8 +44,7 @@ def monitor_devices(context: ServiceContext, devices: Sequence[Device]) -> Itera
         monitor.store_steady_state()
         publish_device_state(context.session, monitor.device)
     flush_monitor_changes(context.session)
-    if recorder.raised_alarms:
-        enqueue_alarm_notifications(context, recorder.raised_alarms)
+    enqueue_alarm_notifications(context, recorder.raised_alarms)
 
 
 def _load_monitors(context: ServiceContext, recorder: AlarmRecorder, devices: Sequence[Device]) -> list[DeviceMonitor]:

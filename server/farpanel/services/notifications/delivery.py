@@ -14,11 +14,11 @@ from farpanel.services.context import ServiceContext
 from farpanel.services.notifications.leases import lease_due_notifications, mark_failed, mark_sent, start_attempt
 
 
-def claim_due_pushes(context: ServiceContext) -> list[UUID]:
+def lease_due_pushes(context: ServiceContext) -> list[UUID]:
     return lease_due_notifications(context, NotificationMedium.PUSH, batch_size=MAX_MESSAGES_PER_REQUEST)
 
 
-def claim_due_emails(context: ServiceContext) -> list[UUID]:
+def lease_due_emails(context: ServiceContext) -> list[UUID]:
     # Each e-mail can take the whole SMTP timeout, so a larger batch could outlast its lease.
     return lease_due_notifications(context, NotificationMedium.EMAIL, batch_size=1)
 

@@ -10,9 +10,10 @@ from sqlalchemy.orm import Session
 
 from farpanel.domain.enums import AlarmCondition, ChannelKind
 from farpanel.domain.readings import RECORDED_KINDS, TimeRange, floor_time
-from farpanel.models import AlarmRule, Channel, FavoriteChannel, User
+from farpanel.models import AlarmRule, Channel, User
+from farpanel.services.channels.favorites import select_favorite_channels
 from farpanel.services.context import ServiceContext
-from farpanel.services.permissions import Permission, get_permitted_device, require_account, select_visible_device_ids
+from farpanel.services.permissions import Permission, get_permitted_device, select_visible_device_ids
 from farpanel.services.readings.statistics import IntervalStatistics, load_interval_statistics
 
 BAR_COUNT = 24
@@ -54,13 +55,7 @@ def list_device_sparklines(context: ServiceContext, user: User, device_id: UUID)
 
 
 def list_favorite_sparklines(context: ServiceContext, user: User) -> list[Sparkline]:
-    require_account(user)
-    statement = (
-        select(Channel)
-        .join(FavoriteChannel)
-        .where(FavoriteChannel.user_id == user.id, Channel.device_id.in_(select_visible_device_ids(user.id)))
-    )
-    return _load_sparklines(context, statement)
+    return _load_sparklines(context, select_favorite_channels(user))
 
 
 def _load_sparklines(context: ServiceContext, statement: Select[Channel]) -> list[Sparkline]:
