@@ -3,7 +3,7 @@ import { readdir, rm } from "node:fs/promises";
 import path from "node:path";
 import { parseArgs } from "node:util";
 
-import type { Browser } from "playwright-core";
+import type { Browser, Page } from "playwright-core";
 
 import { REPOSITORY_ROOT } from "../../support/serverProcess";
 import { setColorScheme, shareColorSchemeQuery } from "../support/colorScheme";
@@ -41,6 +41,13 @@ function findVariant(variantName: string) {
   return variant;
 }
 
+/** Playwright retries a click that `LayoutShiftGuard` blocks by scrolling every ancestor, even those that clip. */
+function resetScrollOffsets(page: Page) {
+  return page.evaluate(() => {
+    for (const element of document.querySelectorAll("*")) Object.assign(element, { scrollLeft: 0, scrollTop: 0 });
+  });
+}
+
 async function captureScene(browser: Browser, scene: Scene, variants: readonly Variant[]) {
   const appPage = await createAppPage(browser);
   const { page } = appPage;
@@ -49,6 +56,7 @@ async function captureScene(browser: Browser, scene: Scene, variants: readonly V
     await rm(getImagePath("failure"), { force: true });
     await shareColorSchemeQuery(page);
     await scene.arrange(appPage);
+    await resetScrollOffsets(page);
     for (const { name, colorScheme, viewport } of variants) {
       await page.setViewportSize(viewport);
       await setColorScheme(page, colorScheme);

@@ -4,6 +4,5 @@ import type { AppPage } from "./createAppPage";
 export function setPageHeight(height: number) {
   return async ({ page }: AppPage) => {
     await page.setViewportSize({ width: page.viewportSize()?.width ?? 390, height });
-    await page.evaluate(() => window.scrollTo(0, 0));
   };
 }

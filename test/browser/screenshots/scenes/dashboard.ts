@@ -52,7 +52,7 @@ export const scenes: Scene[] = [
       await page.getByRole("button", { name: "Set Evaporator fan" }).click();
       await page.getByRole("button", { name: "Set level" }).click();
       await page.getByRole("button", { name: "Turn Dock cooler on" }).click();
-      await page.getByText("Dock cooler failed", { exact: true }).waitFor();
+      await page.getByText("Dock cooler command failed", { exact: true }).waitFor();
     },
   },
   {

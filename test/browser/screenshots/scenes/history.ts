@@ -1,7 +1,7 @@
 import type { AppPage } from "../../support/createAppPage";
 import { createDeviceWithLongTexts } from "../../support/deviceFixtures";
 import { waitForText } from "../../support/formActions";
-import { openDeviceTab, openGuestTab } from "../../support/screenNavigation";
+import { openDeviceTab, openGuestDashboard } from "../../support/screenNavigation";
 import type { Scene } from "../Scene";
 
 const HISTORY_URL = "**/api/v1/devices/*/history*";
@@ -40,7 +40,11 @@ export const scenes: Scene[] = [
   {
     name: "history-guest",
     async arrange(appPage) {
-      await openGuestTab(appPage, "History");
+      // The History of a newly seeded test device is empty.
+      await openGuestDashboard(appPage);
+      await appPage.page.getByRole("switch").first().click();
+      await waitForText(appPage.page, "(you)");
+      await appPage.page.getByRole("tab", { name: "History" }).click();
       await waitForEntries(appPage);
     },
   },
