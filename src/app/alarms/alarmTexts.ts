@@ -34,7 +34,7 @@ export function formatAlarmOutcome(alarm: Alarm): string | null {
   if (alarm.clearedAt === null) return null;
   const ending = `${formatClearReason(alarm)} after ${formatElapsedTime(alarm.startedAt, alarm.clearedAt)}`;
   const peakText = formatPeakValue(alarm);
-  return attachUnits(peakText ? `${ending} · peak ${peakText}` : ending);
+  return attachUnits(peakText ? `${ending} · ${getPeakLabel(alarm).toLowerCase()} ${peakText}` : ending);
 }
 
 /** "Acknowledged by Night shift at 14:16". Null if nobody has acknowledged the alarm. */
@@ -43,8 +43,12 @@ export function formatAcknowledgement({ ackAt, ackByName }: Alarm, now: Timestam
   return `Acknowledged by ${ackByName} ${formatTimePhrase(ackAt, now)}`;
 }
 
+export function getPeakLabel({ condition }: Alarm): string {
+  return condition === "below" ? "Lowest" : "Peak";
+}
+
 /** Null for an alarm without a threshold. */
-export function formatPeakValue({ channel, threshold, peakValue, unit }: Alarm): string | null {
+function formatPeakValue({ channel, threshold, peakValue, unit }: Alarm): string | null {
   return channel && threshold !== null && peakValue !== null ? formatRecordedValue(channel, peakValue, unit) : null;
 }
 

@@ -32,7 +32,7 @@ export const NEW_IR_ENTRY_SETTINGS: ChannelSettings = {
 
 const KIND_LABELS: Record<ChannelKind, string> = {
   relay: "Relay",
-  dac: "Analog out",
+  dac: "Analog output",
   ir: "IR remote",
   voltIn: "Voltage input",
   adc: "Analog input",

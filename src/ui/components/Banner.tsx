@@ -53,7 +53,7 @@ export function Banner({ message, title, tone = "info", icon, action, onPress }:
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingVertical: 0, paddingHorizontal: SPACING.gap },
+  banner: { paddingVertical: 0, paddingHorizontal: SPACING.card },
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 10 },
   texts: { flex: 1, paddingVertical: 11 },
   stackedAction: { alignSelf: "flex-end" },

@@ -9,6 +9,7 @@ const WEEKDAY_LABELS = ["Mo", "Tu", "We", "Th", "Fr", "Sa", "Su"];
 const DAYS_PER_WEEK = WEEKDAY_LABELS.length;
 // A constant week count keeps the month buttons in position from one month to the next.
 const WEEK_COUNT = 6;
+const MIN_DAY_WIDTH = 44;
 
 interface CalendarMonthProps extends CalendarSelectionProps {
   readonly month: Dayjs;
@@ -44,7 +45,8 @@ function listWeeks(month: Dayjs): Dayjs[][] {
 }
 
 const styles = StyleSheet.create({
-  month: { marginHorizontal: -SPACING.gap },
+  // On a narrow screen, the month extends into the padding of its sheet.
+  month: { width: "100%", minWidth: DAYS_PER_WEEK * MIN_DAY_WIDTH, alignSelf: "center" },
   week: { flexDirection: "row" },
   weekdays: { paddingBottom: SPACING.tiny },
   cell: { flex: 1 },

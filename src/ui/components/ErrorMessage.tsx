@@ -1,13 +1,13 @@
 import { EmptyListMessage } from "./EmptyListMessage";
 
 interface ErrorMessageProps {
-  readonly title?: string;
+  readonly title: string;
   /** The cause, in the user's words. */
   readonly message: string;
   readonly onRetry: () => void;
 }
 
-export function ErrorMessage({ title = "Couldn’t load this", message, onRetry }: ErrorMessageProps) {
+export function ErrorMessage({ title, message, onRetry }: ErrorMessageProps) {
   return (
     <EmptyListMessage
       icon="error"

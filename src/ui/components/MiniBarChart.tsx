@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { useTheme } from "../theme/useTheme";
 
 const MIN_BAR_HEIGHT = 6;
+const MIN_TREND_BAR_COUNT = 2;
 
 export interface ChartBar {
   readonly minimum: number;
@@ -54,6 +55,10 @@ export function MiniBarChart({ bars, height = 24, muted = false, style }: MiniBa
       ))}
     </View>
   );
+}
+
+export function hasTrend(bars: MiniBarChartProps["bars"]): boolean {
+  return bars.filter(Boolean).length >= MIN_TREND_BAR_COUNT;
 }
 
 const styles = StyleSheet.create({

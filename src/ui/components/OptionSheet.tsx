@@ -23,7 +23,7 @@ export function OptionSheet<Value>({ options, value, onChange, ...sheetProps }: 
             icon={option.icon}
             title={option.label}
             subtitle={option.description}
-            value={option.value === value && <Icon name="check" tone="accent" />}
+            value={option.value === value && <Icon name="check" tone="link" />}
             onPress={() => selectValue(option.value)}
           />
         ))}

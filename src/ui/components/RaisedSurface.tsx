@@ -10,7 +10,7 @@ import { useLayoutSize } from "./useLayoutSize";
 // The face changes color in the same frame as its content.
 const BUTTON_TIMING = { animationDuration: 0, pressInAnimationDuration: 60 };
 
-// A longer touch is a hand that rests on the screen.
+// A longer press counts as accidental contact.
 const MAX_PRESS_DURATION_MS = 2_000;
 
 export interface RaisedSurfaceProps {

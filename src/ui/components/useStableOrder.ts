@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from "react";
 
 // Covers the gap between a scroll or a tap and the next tap.
 const RELEASE_DELAY_MS = 1_000;
-// A touch whose target unmounts sends no end event, which must not hide new items for good.
+// A touch whose target unmounts sends no end event, which must not hide new items permanently.
 const TOUCH_TIMEOUT_MS = 5_000;
 
 export interface KeyedItem {

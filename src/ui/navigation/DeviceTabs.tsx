@@ -8,9 +8,9 @@ import { EmptyListMessage } from "../components/EmptyListMessage";
 import { IconButton } from "../components/IconButton";
 import { ScreenHeader } from "../components/ScreenHeader";
 import { ScreenLayout } from "../components/ScreenLayout";
-import { ScrollContainer } from "../components/ScrollContainer";
 import { TabScene } from "../components/TabScene";
 import { TopTabBar } from "../components/TopTabBar";
+import { PlaceholderLayout } from "../editors/PlaceholderLayout";
 import { AlarmRuleListScreen } from "../screens/alarmRules/AlarmRuleListScreen";
 import { DashboardScreen } from "../screens/dashboard/DashboardScreen";
 import { DeviceSubtitle } from "../screens/DeviceSubtitle";
@@ -77,15 +77,13 @@ const DeviceTabNavigator = memo(function DeviceTabNavigator({ deviceId, isOwner 
 
 function UnavailableDevice({ title, onBack }: { readonly title: string; readonly onBack: () => void }) {
   return (
-    <ScreenLayout header={<ScreenHeader title={title} onBack={onBack} />}>
-      <ScrollContainer>
-        <EmptyListMessage
-          icon="link_off"
-          title="This device isn’t available"
-          message="It was deleted, or you’re no longer one of its members."
-          action={{ label: "Go back", onPress: onBack }}
-        />
-      </ScrollContainer>
-    </ScreenLayout>
+    <PlaceholderLayout title={title}>
+      <EmptyListMessage
+        icon="link_off"
+        title="This device isn’t available"
+        message="It was deleted, or you’re no longer one of its members."
+        action={{ label: "Go back", onPress: onBack }}
+      />
+    </PlaceholderLayout>
   );
 }

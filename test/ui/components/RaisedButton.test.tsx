@@ -20,7 +20,7 @@ it("calls onPress once for one press", async () => {
   expect(onPress).toHaveBeenCalledTimes(1);
 });
 
-it("ignores a hand that rests on it", async () => {
+it("ignores a press that lasts more than 2 s", async () => {
   const onPress = jest.fn();
   render(<RaisedButton label="Save" onPress={onPress} />);
 

@@ -16,12 +16,11 @@ import { SectionHeader } from "../../components/SectionHeader";
 import { showToast } from "../../components/showToast";
 import { SubmitButton } from "../../components/SubmitButton";
 import { Subtitle } from "../../components/Subtitle";
-import type { RootScreenProps } from "../../navigation/routes";
 import { EditorLayout } from "../EditorLayout";
 import { QueryPlaceholder } from "../QueryPlaceholder";
 import { ReauthenticationFields } from "./ReauthenticationFields";
 
-export function AccountDeleteScreen({ navigation }: RootScreenProps<"AccountDelete">) {
+export function AccountDeleteScreen() {
   const { email } = useAccount();
   const query = useOwnedDevices();
   return (

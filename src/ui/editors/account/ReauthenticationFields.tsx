@@ -48,7 +48,7 @@ export function ReauthenticationFields({ reauthentication: { method, setMethod }
         >
           <RaisedButton
             label="Send code"
-            icon="mail"
+            icon="send"
             variant="secondary"
             busy={requestCode.isPending}
             disabled={isOffline}

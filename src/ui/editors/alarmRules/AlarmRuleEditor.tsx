@@ -18,6 +18,7 @@ import { showToast } from "../../components/showToast";
 import { SPACING } from "../../theme/metrics";
 import { ConfirmedActionRow } from "../ConfirmedActionRow";
 import { EditorLayout } from "../EditorLayout";
+import { getSaveErrorMessage } from "../getSaveErrorMessage";
 import { DeadbandSection } from "./DeadbandSection";
 import { RuleConditionFields } from "./RuleConditionFields";
 import { RuleDurationField } from "./RuleDurationField";
@@ -63,7 +64,7 @@ export function AlarmRuleEditor({ title, device, initialChannel, rule }: AlarmRu
     <EditorLayout
       title={title}
       subtitle={device.name}
-      saveForm={form}
+      saveForm={{ ...form, formError: getSaveErrorMessage(form) }}
       hasUnsavedChanges={form.hasUnsavedChanges && !isDeleting}
     >
       {rule?.enabled === false && (

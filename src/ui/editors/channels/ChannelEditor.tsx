@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { useDeleteIrEntry } from "../../../app/channels/channelMutations";
 import { formatHardwareLabel } from "../../../app/channels/channelSettings";
-import { type ChannelForm, useChannelForm } from "../../../app/channels/useChannelForm";
+import { useChannelForm } from "../../../app/channels/useChannelForm";
 import { useChannelRules } from "../../../app/channels/useChannelRules";
 import { isBinaryKind } from "../../../app/format/channelValues";
 import { useDeviceConnection } from "../../../app/live/useConnection";
@@ -12,6 +12,7 @@ import { Banner } from "../../components/Banner";
 import { showToast } from "../../components/showToast";
 import type { RootNavigation } from "../../navigation/routes";
 import { EditorLayout } from "../EditorLayout";
+import { getSaveErrorMessage } from "../getSaveErrorMessage";
 import { ChannelRuleSection } from "./ChannelRuleSection";
 import { ChannelTextFields } from "./ChannelTextFields";
 import { ChannelValueCard } from "./ChannelValueCard";
@@ -62,7 +63,7 @@ export function ChannelEditor({ device, channel }: ChannelEditorProps) {
       title={getEditorTitle(channel)}
       subtitle={channel ? `${formatHardwareLabel(channel)} · ${device.name}` : device.name}
       headerActions={channel && <FavoriteStarButton channel={channel} />}
-      saveForm={{ ...form, formError: getSaveErrorMessage(form) }}
+      saveForm={{ ...form, formError: form.isConfirmingRuleChange ? undefined : getSaveErrorMessage(form) }}
       hasUnsavedChanges={form.hasUnsavedChanges && !isDeleting}
       worksOffline={device.isShared}
     >
@@ -104,10 +105,4 @@ export function ChannelEditor({ device, channel }: ChannelEditorProps) {
 function getEditorTitle(channel: Channel | undefined): string {
   if (!channel) return "Add remote";
   return channel.kind === "ir" ? "Edit remote" : "Edit channel";
-}
-
-function getSaveErrorMessage({ fieldErrors, formError, isConfirmingRuleChange }: ChannelForm): string | undefined {
-  if (isConfirmingRuleChange) return undefined;
-  // An invalid field can be outside the visible part of the form.
-  return Object.values(fieldErrors).some(Boolean) ? "Check the marked fields." : formError;
 }

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { useDeleteIrCode } from "../../../app/channels/channelMutations";
 import { findIrCode, IR_SLOT_LABELS, IR_SLOTS, type IrSlot, usesToggleCode } from "../../../app/channels/irCodes";
@@ -12,6 +13,7 @@ import { ListGroup } from "../../components/ListGroup";
 import { ListRow } from "../../components/ListRow";
 import { SectionHeader } from "../../components/SectionHeader";
 import { ThemedText } from "../../components/ThemedText";
+import { SPACING } from "../../theme/metrics";
 import { ActionConfirmationDialog } from "../ActionConfirmationDialog";
 
 interface IrCodeSectionProps {
@@ -76,6 +78,7 @@ function IrCodeRow({ channel, slot, canLearn, onLearn }: IrCodeSectionProps & { 
               tone="secondary"
               disabled={isOffline}
               onPress={() => setIsConfirming(true)}
+              style={styles.removeButton}
             />
           )
         }
@@ -93,3 +96,7 @@ function IrCodeRow({ channel, slot, canLearn, onLearn }: IrCodeSectionProps & { 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  removeButton: { marginRight: -SPACING.gap },
+});

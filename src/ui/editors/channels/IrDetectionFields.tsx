@@ -2,7 +2,6 @@ import { StyleSheet } from "react-native";
 
 import { formatDetectionPreview } from "../../../app/channels/channelPreviews";
 import { listCtChannels } from "../../../app/channels/channelSettings";
-import { formatChannelState } from "../../../app/format/channelValues";
 import { Banner } from "../../components/Banner";
 import { Card } from "../../components/Card";
 import { LabeledValue } from "../../components/LabeledValue";
@@ -10,11 +9,12 @@ import { NumberField } from "../../components/NumberField";
 import { SectionHeader } from "../../components/SectionHeader";
 import { SPACING } from "../../theme/metrics";
 import { CtLinkField, type CtLinkProps } from "./CtLinkField";
+import { formatValueParts } from "./formatValueParts";
 
 const LOCK_NOTE = "This remote has alarm rules, so only the owner can change its detection or delete it.";
 const LINK_HINT = "Link the sensor on the appliance’s power cable to see whether it’s on or off.";
 const THRESHOLD_HINT =
-  "An appliance that idles below this reads as off. Choose a value between what it draws on standby and while idling.";
+  "Choose more than the appliance draws when it’s off, and less than it draws when it’s on but idle.";
 
 export function IrDetectionFields({ isLocked, ...linkProps }: CtLinkProps & { readonly isLocked: boolean }) {
   const { form, device, isLive } = linkProps;
@@ -27,7 +27,7 @@ export function IrDetectionFields({ isLocked, ...linkProps }: CtLinkProps & { re
       <CtLinkField {...linkProps} hint={ct ? undefined : LINK_HINT} disabled={isLocked} />
       {ct && (
         <Card style={styles.preview}>
-          <LabeledValue label={isLive ? "Drawing now" : "Last known"} value={formatChannelState(ct)} tone={tone} />
+          <LabeledValue label={isLive ? "Drawing now" : "Last known"} {...formatValueParts(ct)} tone={tone} />
           <LabeledValue label="Reads as" value={formatDetectionPreview(form.values, ct.state.value)} tone={tone} />
         </Card>
       )}

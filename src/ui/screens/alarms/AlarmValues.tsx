@@ -1,12 +1,17 @@
 import { StyleSheet, View } from "react-native";
 
-import { formatPeakValue } from "../../../app/alarms/alarmTexts";
+import { getPeakLabel } from "../../../app/alarms/alarmTexts";
 import { useDevice } from "../../../app/devices/deviceQueries";
-import { formatChannelState, getValueCaption } from "../../../app/format/channelValues";
+import { getValueCaption } from "../../../app/format/channelValues";
+import { formatFixedNumber } from "../../../app/format/numbers";
+import { getRecordedDecimalCount } from "../../../app/format/recordedValues";
 import { useDeviceConnection } from "../../../app/live/useConnection";
 import type { Alarm } from "../../../protocol/api/types";
 import { LabeledValue } from "../../components/LabeledValue";
+import { formatValueParts } from "../../editors/channels/formatValueParts";
 import { SPACING } from "../../theme/metrics";
+
+const MISSING_VALUE = { value: "–" };
 
 /** The live value and the peak of an active alarm that has a threshold. */
 export function AlarmValues({ alarm }: { readonly alarm: Alarm }) {
@@ -16,12 +21,17 @@ export function AlarmValues({ alarm }: { readonly alarm: Alarm }) {
     <View style={styles.values}>
       <LabeledValue
         label={getValueCaption(isLive || !channel)}
-        value={channel ? formatChannelState(channel) : "–"}
+        {...(channel ? formatValueParts(channel) : MISSING_VALUE)}
         tone={isLive ? "default" : "secondary"}
       />
-      <LabeledValue label="Peak" value={formatPeakValue(alarm) ?? "–"} />
+      <LabeledValue label={getPeakLabel(alarm)} {...formatPeakParts(alarm)} />
     </View>
   );
+}
+
+function formatPeakParts({ channel, peakValue, unit }: Alarm): { value: string; unit?: string } {
+  if (!channel || peakValue === null) return MISSING_VALUE;
+  return { value: formatFixedNumber(peakValue, getRecordedDecimalCount(channel, peakValue, unit)), unit };
 }
 
 const styles = StyleSheet.create({

@@ -13,7 +13,7 @@ import type { DeviceSummary } from "../../../protocol/api/types";
 import { Badge } from "../../components/Badge";
 import { Card } from "../../components/Card";
 import { Icon } from "../../components/Icon";
-import { type ChartBar, MiniBarChart } from "../../components/MiniBarChart";
+import { type ChartBar, hasTrend, MiniBarChart } from "../../components/MiniBarChart";
 import { OnlineStatus } from "../../components/OnlineStatus";
 import { Subtitle } from "../../components/Subtitle";
 import { ThemedText } from "../../components/ThemedText";
@@ -23,8 +23,6 @@ import { useIsLargeText } from "../../theme/useIsLargeText";
 import { joinLabelParts } from "../joinLabelParts";
 
 const NEVER_CONNECTED_HINT = "Power the module and set up its connection to see readings.";
-// A single bar shows no trend.
-const MIN_BAR_COUNT = 2;
 
 export interface DeviceCardProps {
   readonly device: DeviceSummary;
@@ -66,9 +64,7 @@ export const DeviceCard = memo(function DeviceCard({ device, isFresh, now, bars,
           {measurements.map((measurement) => (
             <MeasurementValue key={measurement.label} {...measurement} isLive={isLive} />
           ))}
-          {bars && bars.filter(Boolean).length >= MIN_BAR_COUNT && (
-            <MiniBarChart bars={bars} height={28} muted={!isLive} style={styles.chart} />
-          )}
+          {bars && hasTrend(bars) && <MiniBarChart bars={bars} height={28} muted={!isLive} style={styles.chart} />}
         </View>
       ) : (
         <ThemedText variant="note">{NEVER_CONNECTED_HINT}</ThemedText>

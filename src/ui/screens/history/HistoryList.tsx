@@ -94,7 +94,7 @@ function EmptyHistoryMessage({ filter, onClearFilter }: Omit<HistoryListProps, "
       <EmptyListMessage
         icon="history"
         title="Nothing has happened yet"
-        message="Commands, alarms and changes are listed here. Switch an output on the Dashboard to see the first."
+        message="Commands, alarms and changes are listed here. Switch an output on the Dashboard to add the first entry."
       />
     );
   }

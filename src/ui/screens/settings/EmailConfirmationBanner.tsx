@@ -14,7 +14,7 @@ export function EmailConfirmationBanner() {
   return (
     <Banner
       icon="mark_email_unread"
-      message="Confirm your e-mail to get invitations and alarm e-mails."
+      message="Confirm your e-mail to get invitations and alarms there."
       action={{
         label: "Confirm",
         accessibilityLabel: "Confirm e-mail",

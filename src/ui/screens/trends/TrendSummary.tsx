@@ -1,6 +1,5 @@
 import { StyleSheet } from "react-native";
 
-import { appendUnit } from "../../../app/format/numbers";
 import { describeGaps, describeOtherUnits, describeThresholds, formatStatistics } from "../../../app/trends/trendTexts";
 import { Card } from "../../components/Card";
 import { LabeledValue } from "../../components/LabeledValue";
@@ -17,9 +16,9 @@ export function TrendSummary({ channel, trend, summary, thresholds, now }: Chart
   return (
     <>
       <Card style={styles.figures}>
-        <LabeledValue label="Low" value={appendUnit(low, summary.unit)} />
-        <LabeledValue label="Average" value={appendUnit(average, summary.unit)} />
-        <LabeledValue label="High" value={appendUnit(high, summary.unit)} />
+        <LabeledValue label="Low" value={low} unit={summary.unit} />
+        <LabeledValue label="Average" value={average} unit={summary.unit} />
+        <LabeledValue label="High" value={high} unit={summary.unit} />
       </Card>
       {notes !== "" && <Subtitle>{notes}</Subtitle>}
     </>

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { formatChannelNumber, NO_READING_TEXT } from "../../../app/format/channelValues";
 import { appendUnit } from "../../../app/format/numbers";
 import { formatDateTime } from "../../../app/format/times";
 import { useDeviceConnection } from "../../../app/live/useConnection";
@@ -11,6 +10,7 @@ import type { Channel } from "../../../protocol/api/types";
 import { IconButton } from "../../components/IconButton";
 import { Subtitle } from "../../components/Subtitle";
 import { ValueWithUnit } from "../../components/ValueWithUnit";
+import { formatValueParts } from "../../editors/channels/formatValueParts";
 import { SPACING } from "../../theme/metrics";
 
 const BLANK_LINE = "\u00a0";
@@ -33,15 +33,7 @@ export function CurrentValueReadout({ channel, lastSeen, hasBars, now }: Current
       caption={isLive ? liveCaption : staleCaption}
       detail={hasBars ? "Tap a bar, or hold and slide" : BLANK_LINE}
     >
-      {value === null ? (
-        <ValueWithUnit value={NO_READING_TEXT} tone="secondary" />
-      ) : (
-        <ValueWithUnit
-          value={formatChannelNumber(channel, value)}
-          unit={channel.unit}
-          tone={isLive ? liveTone : "secondary"}
-        />
-      )}
+      <ValueWithUnit {...formatValueParts(channel)} tone={isLive && value !== null ? liveTone : "secondary"} />
     </Readout>
   );
 }

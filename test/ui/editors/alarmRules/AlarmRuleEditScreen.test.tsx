@@ -31,6 +31,14 @@ it("shows an inline error for an invalid threshold, and sends nothing", async ()
   expect(savedRuleBodies).toEqual([]);
 });
 
+it("says that the rule is not saved while a field is invalid", async () => {
+  await openEditor();
+
+  await pressControl("button", "Save");
+
+  expect(screen.getByText("Check the marked fields.")).toBeOnTheScreen();
+});
+
 it("offers the state texts of a selected input as conditions", async () => {
   const { savedRuleBodies } = await openEditor(SAVED_RULE);
   await pressControl("button", /^Channel:/);

@@ -49,9 +49,14 @@ describe("an operator", () => {
     expect(screen.getByLabelText("Value at full signal")).toBeDisabled();
   });
 
-  it("cannot relink or delete a remote with a rule", async () => {
+  it("cannot relink a remote with a rule", async () => {
     await openChannelEditor(buildCooler([]), { device, routes: buildRuleRoutes("off") });
     expect(screen.getByRole("button", { name: "Current sensor: None" })).toBeDisabled();
+  });
+
+  it("cannot delete a remote with a rule", async () => {
+    await openChannelEditor(buildCooler([]), { device, routes: buildRuleRoutes("off") });
+
     expect(screen.queryByText("Delete remote")).toBeNull();
   });
 });

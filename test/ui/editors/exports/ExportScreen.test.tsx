@@ -97,7 +97,7 @@ it("says that the dates hold no records", async () => {
   expect(screen.getByText("No records on these dates")).toBeOnTheScreen();
 });
 
-it("withdraws the file when the form changes", async () => {
+it("offers a new export when the form changes", async () => {
   await openExport();
   await createFile();
 

@@ -16,6 +16,12 @@ it("shows the live value beside the peak", async () => {
   expect(screen.getByLabelText("Alarm list")).toHaveTextContent(/Now8.7 °CPeak9.6 °C/);
 });
 
+it("labels the peak of a below alarm as Lowest", async () => {
+  await renderScreen("Alarms", { alarms: [buildAlarm({ condition: "below", threshold: 4, peakValue: 2.7 })] });
+
+  expect(screen.getByLabelText("Alarm list")).toHaveTextContent(/Lowest2.7 °C/);
+});
+
 it("does not present the value of an offline device as current", async () => {
   await renderScreen("Alarms", { alarms: [buildAlarm()], device: { online: false } });
   expect(screen.getByText("Last known")).toBeOnTheScreen();

@@ -101,7 +101,7 @@ it("returns to the reported level after a failure", async () => {
   await renderFan({ status: "failed", error: "deviceError" });
   await enterLevel("37");
   expect(getSlider()).toHaveAccessibilityValue({ now: 20 });
-  expect(screen.getByRole("alert")).toHaveTextContent(/Fan failed/);
+  expect(screen.getByRole("alert")).toHaveTextContent(/Fan command failed/);
 });
 
 it.each([

@@ -71,6 +71,15 @@ it.each([
   expect(screen.getByRole("button", { name: expectedName })).toBeOnTheScreen();
 });
 
+it("replaces a chart that has only one bar with a note", async () => {
+  const bars = [null, { minimum: -19, maximum: -18, exceedsThreshold: false }];
+  const routes = { "GET /.*sparklines": () => ({ items: [{ deviceId: "device-1", channelId: "temp", bars }] }) };
+
+  await renderScreen("Dashboard", { device: { channels: [TEMPERATURE] }, routes });
+
+  expect(screen.getByText("No trend yet")).toBeOnTheScreen();
+});
+
 it("opens the trend of a tapped sensor", async () => {
   const { navigation } = await renderScreen("Dashboard", { device: { channels: [TEMPERATURE] } });
   await pressControl("button", /^Room temp, /);

@@ -54,8 +54,8 @@ describe("after a failure", () => {
     await renderScreen("Dashboard", { commandReply: FAILED_REPLY });
     await pressControl("switch", "Relay 1");
     await advanceTime(30_000);
-    expect(screen.queryByText("Relay 1 failed")).toBeNull();
-    expect(screen.getByRole("alert")).toHaveTextContent(/Relay 1 failed. The device couldn’t/);
+    expect(screen.queryByText("Relay 1 command failed")).toBeNull();
+    expect(screen.getByRole("alert")).toHaveTextContent(/Relay 1 command failed. The device couldn’t/);
   });
 
   it("clears the cause with the next command", async () => {
@@ -108,7 +108,7 @@ describe("with ask before switching", () => {
     expect(sentCommands).toMatchObject([{ value: 1 }]);
   });
 
-  it("closes the question when the phone goes offline", async () => {
+  it("closes the confirmation when the phone goes offline", async () => {
     const { setConnection } = await openConfirmation();
     setConnection({ status: "offline" });
     expect(screen.queryByText("Turn Relay 1 on?")).toBeNull();

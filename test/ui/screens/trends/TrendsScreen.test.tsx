@@ -82,7 +82,7 @@ it("names the thresholds of the channel's enabled rules", async () => {
   expect(screen.getByText(/Alarm limit: above 8 °C\.$/)).toBeOnTheScreen();
 });
 
-it("dates the value of an offline device", async () => {
+it("shows the time of an offline device's last value", async () => {
   await openTrends({ device: { online: false, lastSeen: "2027-01-08T14:09:00" } });
 
   expect(screen.getByText("Last known · 14:09")).toBeOnTheScreen();
@@ -115,7 +115,7 @@ describe("inspecting", () => {
     expect(screen.getByText("Low 2.0 °C · High 5.0 °C")).toBeOnTheScreen();
   });
 
-  it("follows a held finger into a gap", async () => {
+  it("shows no data for a drag that ends in a gap", async () => {
     await openTrends();
 
     await touchPlot("trend-scrub", [5, 5, 15, 15]);

@@ -2,12 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { formatChannelNumber, NO_READING_TEXT } from "../../../../app/format/channelValues";
 import { Icon } from "../../../components/Icon";
-import { type ChartBar, MiniBarChart } from "../../../components/MiniBarChart";
+import { type ChartBar, hasTrend, MiniBarChart } from "../../../components/MiniBarChart";
+import { Subtitle } from "../../../components/Subtitle";
 import { ThemedText } from "../../../components/ThemedText";
 import { ValueWithUnit } from "../../../components/ValueWithUnit";
 import { CHANNEL_ICONS } from "../../../editors/alarmRules/channelIcons";
+import { formatValueParts } from "../../../editors/channels/formatValueParts";
 import type { RootNavigation } from "../../../navigation/routes";
 import { SPACING } from "../../../theme/metrics";
 import { TEXT_STYLES } from "../../../theme/typography";
@@ -17,13 +18,14 @@ import { getValueTone } from "./textAppearance";
 
 /** How much fits beside the pencil at full size, in digit widths. A character of the unit is half as wide. */
 const MAX_FULL_SIZE_WIDTH = 6;
+const CHART_HEIGHT = 22;
 
 interface MeasurementTileProps extends ChannelTileProps {
   /** The last 24 hours. */
   readonly bars?: readonly (ChartBar | null)[];
 }
 
-export const MeasurementTile = memo(function MeasurementTile({ bars = [], ...tileProps }: MeasurementTileProps) {
+export const MeasurementTile = memo(function MeasurementTile({ bars, ...tileProps }: MeasurementTileProps) {
   const navigation = useNavigation<RootNavigation>();
   const { channel, availability } = tileProps;
 
@@ -46,19 +48,21 @@ export const MeasurementTile = memo(function MeasurementTile({ bars = [], ...til
       <View style={styles.value}>
         <MeasuredValue {...tileProps} />
       </View>
-      <MiniBarChart bars={bars} height={22} muted={availability !== "live"} />
+      <View style={styles.chart}>
+        {bars && !hasTrend(bars) ? (
+          <Subtitle>No trend yet</Subtitle>
+        ) : (
+          <MiniBarChart bars={bars ?? []} height={CHART_HEIGHT} muted={availability !== "live"} />
+        )}
+      </View>
     </InputCard>
   );
 });
 
 function MeasuredValue(props: ChannelTileProps) {
-  const { channel } = props;
-  const tone = getValueTone(props);
-  if (channel.state.value === null) return <ValueWithUnit compact value={NO_READING_TEXT} tone={tone} />;
-
-  const numberText = formatChannelNumber(channel, channel.state.value);
-  const isLong = numberText.length + channel.unit.length / 2 > MAX_FULL_SIZE_WIDTH;
-  return <ValueWithUnit compact={isLong} value={numberText} unit={channel.unit} tone={tone} />;
+  const { value, unit = "" } = formatValueParts(props.channel);
+  const isLong = value.length + unit.length / 2 > MAX_FULL_SIZE_WIDTH;
+  return <ValueWithUnit compact={isLong} value={value} unit={unit} tone={getValueTone(props)} />;
 }
 
 const styles = StyleSheet.create({
@@ -70,4 +74,5 @@ const styles = StyleSheet.create({
     marginRight: EDIT_ICON_INSET,
     marginBottom: SPACING.tiny,
   },
+  chart: { minHeight: CHART_HEIGHT, justifyContent: "flex-end" },
 });

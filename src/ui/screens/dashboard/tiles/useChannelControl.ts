@@ -1,13 +1,12 @@
 import type { CommandOutcome } from "../../../../app/commands/CommandOutcome";
-import { formatFailureMessage, formatFailureTitle } from "../../../../app/commands/commandMessages";
 import {
   type ChannelCommandState,
-  getCommandType,
   useChannelCommandState,
   useSendChannelCommand,
 } from "../../../../app/commands/useChannelCommand";
 import type { Channel } from "../../../../protocol/api/types";
 import { showToast } from "../../../components/showToast";
+import { describeFailure } from "./describeFailure";
 
 interface ChannelControl extends ChannelCommandState {
   readonly sendValue: (value: number) => void;
@@ -22,8 +21,7 @@ export function useChannelControl(channel: Channel): ChannelControl {
 function showOutcomeToast(channel: Channel, outcome: CommandOutcome): void {
   if (outcome.status !== "done") {
     showToast({
-      title: formatFailureTitle(channel.name, outcome),
-      message: formatFailureMessage(getCommandType(channel), outcome),
+      ...describeFailure(channel, outcome),
       tone: "danger",
       icon: outcome.status === "timeout" ? "timer_off" : "error",
     });
