@@ -2,6 +2,7 @@ import type { KeyValueStorage } from "../../src/storage/KeyValueStorage";
 
 export class MemoryStorage implements KeyValueStorage {
   readonly items: Map<string, string>;
+  isFull = false;
 
   constructor(items: Record<string, string> = {}) {
     this.items = new Map(Object.entries(items));
@@ -12,6 +13,7 @@ export class MemoryStorage implements KeyValueStorage {
   }
 
   async setItem(key: string, value: string) {
+    if (this.isFull) throw new Error("database or disk is full");
     this.items.set(key, value);
   }
 

@@ -13,6 +13,7 @@ export type PushRegistration =
   { readonly status: "unregistered" | "unavailable" } | { readonly status: "registered"; readonly token: string };
 
 const UNREGISTERED: PushRegistration = { status: "unregistered" };
+const UNAVAILABLE: PushRegistration = { status: "unavailable" };
 
 /** Keeps this phone's push token registered to the signed-in account. */
 export class PushRegistrar {
@@ -79,7 +80,9 @@ export class PushRegistrar {
     const { api } = this.sessionManager;
     const pushToken = await this.adapters.pushGateway.getToken();
     if (!pushToken) {
-      this.registration.set({ status: "unavailable" });
+      this.registration.set(UNAVAILABLE);
+      // FCM reports a brief outage with the same error code as a missing configuration.
+      this.task.scheduleRetry();
       return;
     }
     await this.adapters.pushGateway.register(pushToken);
@@ -90,7 +93,7 @@ export class PushRegistrar {
     if (previousToken && previousToken !== pushToken.token) {
       await api.DELETE("/api/v1/me/push-tokens", { body: { token: previousToken } });
     }
-    await this.storedToken.write(pushToken);
+    await this.storedToken.write(pushToken).catch((error: unknown) => this.reportError(error));
     this.registration.set({ status: "registered", token: pushToken.token });
   }
 

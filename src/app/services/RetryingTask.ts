@@ -18,6 +18,11 @@ export class RetryingTask {
     return this.queue;
   }
 
+  /** The task calls this itself when it is incomplete without an error. */
+  scheduleRetry(): void {
+    if (!this.isStopped) this.retryTimer = setTimeout(() => void this.run(), RETRY_DELAY_MS);
+  }
+
   stop(): void {
     this.isStopped = true;
     clearTimeout(this.retryTimer);
@@ -30,7 +35,7 @@ export class RetryingTask {
       await this.task();
     } catch (error) {
       this.onError(error);
-      if (!this.isStopped) this.retryTimer = setTimeout(() => void this.run(), RETRY_DELAY_MS);
+      this.scheduleRetry();
     }
   }
 }

@@ -22,7 +22,7 @@ export interface PushGateway {
   /** Shows the system prompt if the system still allows one. */
   requestPermission(): Promise<PushPermission>;
   openSystemSettings(): Promise<void>;
-  /** Returns null if push is unavailable, as in an Android build with no Firebase configuration. */
+  /** Returns null while push is unavailable, as during an outage or in an Android build without Firebase. */
   getToken(): Promise<PushToken | null>;
   /** Makes this phone display the messages that are sent to `token`. */
   register(token: PushToken): Promise<void>;

@@ -20,7 +20,7 @@ async function startSession(storage: MemoryStorage) {
 
 function createFullStorage(items?: Record<string, string>) {
   const storage = new MemoryStorage(items);
-  storage.setItem = () => Promise.reject(new Error("database or disk is full"));
+  storage.isFull = true;
   return storage;
 }
 
