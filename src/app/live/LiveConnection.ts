@@ -36,6 +36,8 @@ export class LiveConnection {
   }
 
   start(): () => void {
+    // Android can unmount the app in the background and keep its process. The resume event then precedes the restart.
+    this.isForeground = true;
     const unsubscribeFromSession = this.sessionManager.session.subscribe(() => this.updateChannel());
     const unsubscribeFromForeground = subscribeToForeground((isForeground) => {
       this.isForeground = isForeground;

@@ -63,6 +63,8 @@ export class OfflineCache {
     const snapshot = await this.snapshot.read();
     if (snapshot?.version !== SNAPSHOT_VERSION || snapshot.userId !== userId) return;
     for (const { queryKey, data, updatedAt } of snapshot.queries) {
+      // When Android recreates the activity, the results in memory remain, and are at least as new.
+      if (this.queryClient.getQueryData(queryKey) !== undefined) continue;
       this.queryClient.setQueryData(queryKey, data, { updatedAt });
     }
   }

@@ -46,6 +46,13 @@ it("restores nothing for another user", async () => {
   expect(queryClient.getQueryData(queryKeys.devices)).toBeUndefined();
 });
 
+it("keeps newer data in memory when it is started again", async () => {
+  const { queryClient, offlineCache } = await startCache(await saveQuery(queryKeys.devices, [buildDevice()]));
+  queryClient.setQueryData(queryKeys.devices, [buildDevice({ temperature: 9 })]);
+  await offlineCache.start("user-1");
+  expect(queryClient.getQueryData(queryKeys.devices)).toMatchObject([{ temperature: 9 }]);
+});
+
 it("restores only the first page of a paged list", async () => {
   const storage = await saveQuery(queryKeys.alarms, { pages: ["first", "second"], pageParams: [null, "cursor"] });
 

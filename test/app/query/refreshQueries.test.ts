@@ -21,7 +21,7 @@ function observeQuery() {
 it.each([
   [1, 1],
   [20, 2],
-])("answers %i simultaneous calls with %i requests", async (callCount, expectedRequestCount) => {
+])("coalesces %i simultaneous calls into %i requests", async (callCount, expectedRequestCount) => {
   const { queryClient, getServerValue } = observeQuery();
 
   for (let index = 0; index < callCount; index += 1) void refreshQueries(queryClient, QUERY_KEY);
