@@ -42,7 +42,10 @@ export function createApiClient({ apiUrl, getToken, onUnauthorized }: ApiClientO
 /** Resolves to the body of an `ApiClient` call. */
 export async function unwrapResponse<Data>(call: Promise<{ data?: Data }>): Promise<Data> {
   try {
-    return (await call).data as Data;
+    const { data } = await call;
+    // On Android, a connection that breaks after the headers yields an empty body and no error.
+    if (data === undefined) throw new ApiError("networkFailure");
+    return data;
   } catch (error) {
     // The client's middleware does not see a connection that breaks while the body is read.
     throw toApiError(error);

@@ -42,6 +42,10 @@ it("reads a captive portal's page as a network failure", async () => {
   await expect(fetchUser(createHandler(200, "<h1>Welcome</h1>"))).rejects.toMatchObject({ code: "networkFailure" });
 });
 
+it("reads a missing body as a network failure", async () => {
+  await expect(fetchUser(createHandler(200, ""))).rejects.toMatchObject({ code: "networkFailure" });
+});
+
 it("reads a dropped connection as a network failure", async () => {
   await expect(fetchUser((request) => request.socket.destroy())).rejects.toMatchObject({ code: "networkFailure" });
 });
