@@ -4,6 +4,8 @@ import { formatNumber } from "../format/numbers";
 export const MAX_MAGNITUDE = 1e9;
 
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
+// The comma of "1,500" can separate thousands or decimals. A decimal needs no final zero, so both can be retyped.
+const AMBIGUOUS_COMMA_PATTERN = /^\D*[1-9]\d{0,2},\d\d0\s*$/;
 // The true minus that the app displays, and the dashes that smart punctuation makes of a hyphen.
 const LEADING_MINUS_PATTERN = /^[-\u2212\u2013\u2014]\s*/;
 
@@ -39,10 +41,16 @@ export function validateNumber(
   { min = -Infinity, max = Infinity, isInteger = false }: NumberConstraints = {},
 ): string | undefined {
   const value = parseNumberInput(text);
+  if (value !== null && AMBIGUOUS_COMMA_PATTERN.test(text)) return formatAmbiguityMessage(text, value);
   if (isInteger && !Number.isInteger(value)) return "Enter a whole number.";
   if (value === null) return "Enter a number.";
   if (value >= min && value <= max) return undefined;
   if (max === Infinity) return `Enter ${formatNumber(min)} or more.`;
   if (min === -Infinity) return `Enter ${formatNumber(max)} or less.`;
   return `Enter a number from ${formatNumber(min)} to ${formatNumber(max)}.`;
+}
+
+function formatAmbiguityMessage(text: string, decimalValue: number): string {
+  const decimalText = formatNumber(decimalValue).replace(".", ",");
+  return `“${text.trim()}” has two meanings. Enter ${formatNumber(decimalValue * 1000)} or ${decimalText}.`;
 }

@@ -31,6 +31,17 @@ describe("validateNumber", () => {
     expect(validateNumber("1,5", { isInteger: true })).toBe("Enter a whole number.");
   });
 
+  it.each([
+    ["1,500", "“1,500” has two meanings. Enter 1500 or 1,5."],
+    [" -10,000 ", "“-10,000” has two meanings. Enter −10000 or −10."],
+  ])("does not read the possible thousands separator in %p as a decimal comma", (text, expected) => {
+    expect(validateNumber(text)).toBe(expected);
+  });
+
+  it.each(["0,500", "1,50", "1,255", "1000,500"])("accepts the decimal comma in %p", (text) => {
+    expect(validateNumber(text)).toBeUndefined();
+  });
+
   it("rejects empty text", () => {
     expect(validateNumber("")).toBe("Enter a number.");
   });
