@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { setAppState } from "../../support/appState";
-import { buildChannel, buildDevice, buildDeviceStatus } from "../../support/factories";
+import { buildChannel, buildDevice, buildDeviceStatus, buildHistoryEntry } from "../../support/factories";
 import { advanceTime } from "../../support/fakeTimerActions";
 import { renderScreen } from "../../support/renderScreen";
 import { delayResponse, failRequest, withholdResponse } from "../../support/stubApiRoutes";
@@ -115,13 +115,33 @@ it("does not wait for a request that predates a reconnect", async () => {
   expect(getRelay()).toBeEnabled();
 });
 
-it("loads a device while live events arrive faster than responses", async () => {
-  const routes = { "GET /devices/device-1": () => delayResponse(600, buildDevice()) };
-  const { liveChannel } = await renderScreen("Dashboard", { routes });
+describe("live events that arrive faster than responses", () => {
+  const RESPONSE_DELAY_MS = 600;
 
-  for (let eventCount = 0; eventCount < 10; eventCount += 1) {
-    await liveChannel.emitEvent("invalidate", { resource: "device", deviceId: "device-1" });
+  async function emitEventBurst(
+    { liveChannel }: Awaited<ReturnType<typeof renderScreen>>,
+    resource: "device" | "history",
+  ) {
+    for (let eventCount = 0; eventCount < 10; eventCount += 1) {
+      await liveChannel.emitEvent("invalidate", { resource, deviceId: "device-1" });
+    }
   }
 
-  expect(getRelay()).toBeEnabled();
+  it("let a device load", async () => {
+    const routes = { "GET /devices/device-1": () => delayResponse(RESPONSE_DELAY_MS, buildDevice()) };
+    await emitEventBurst(await renderScreen("Dashboard", { routes }), "device");
+    expect(getRelay()).toBeEnabled();
+  });
+
+  it("let History refetch", async () => {
+    const listEntries = jest.fn((): unknown => ({ items: [], nextCursor: null }));
+    const routes = { "GET /devices/.+/history": listEntries };
+    const app = await renderScreen("Device", { params: { screen: "History" }, routes });
+    const page = { items: [buildHistoryEntry()], nextCursor: null };
+    listEntries.mockImplementation(() => delayResponse(RESPONSE_DELAY_MS, page));
+
+    await emitEventBurst(app, "history");
+
+    expect(screen.getByText("Device added")).toBeOnTheScreen();
+  });
 });
