@@ -3,13 +3,11 @@ import { randomBytes } from "node:crypto";
 import { getServerUrl } from "./serverUrls";
 import { waitUntil } from "./waitUntil";
 
-export interface ModuleSettings {
+interface ModuleSettings {
   readonly online?: boolean;
   readonly reportingEnabled?: boolean;
   readonly dropAcks?: boolean;
   readonly failCommands?: boolean;
-  readonly ignoreIr?: boolean;
-  readonly replyDelayMs?: number;
   readonly applianceOn?: boolean;
   /** Pins report fields, such as `{ temp: 9 }`, and replaces earlier overrides. */
   readonly reportOverrides?: Readonly<Record<string, unknown>>;
@@ -61,7 +59,7 @@ export function listPushes(token: string) {
   return listItems<{ title: string; body: string; data: Record<string, unknown> }>(`/pushes?token=${token}`);
 }
 
-export function listEmails(address: string) {
+function listEmails(address: string) {
   return listItems<{ subject: string; body: string }>(`/emails?to=${encodeURIComponent(address)}`);
 }
 

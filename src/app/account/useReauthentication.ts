@@ -6,7 +6,7 @@ import { validateCurrentPassword, validateOneTimeCode } from "./accountValidatio
 import { CODE_ERROR_MESSAGES } from "./oneTimeCodes";
 import { useAccount } from "./useAccount";
 
-export type ReauthenticationMethod = "password" | "code";
+type ReauthenticationMethod = "password" | "code";
 type ReauthenticationValues = Record<ReauthenticationMethod, string>;
 
 /** What a form needs to require the password or a fresh one-time code. */

@@ -1,4 +1,5 @@
 import type { AlarmRule, Channel, ChannelKind } from "../../protocol/api/types";
+import { listChannelsByKind } from "../channels/listChannelsByKind";
 import { isBinaryKind } from "../format/channelValues";
 import {
   formatNumberInput,
@@ -30,7 +31,7 @@ type Condition = AlarmRule["condition"];
 export type RuleFormValues = Pick<AlarmRule, "channelId" | "condition"> & Record<NumberFieldName, string>;
 
 export function sortRuleChannels(channels: readonly Channel[]): Channel[] {
-  return KIND_ORDER.flatMap((kind) => channels.filter((channel) => channel.kind === kind));
+  return listChannelsByKind(channels, KIND_ORDER);
 }
 
 export function hasThreshold(condition: Condition): boolean {

@@ -1,5 +1,5 @@
 import type { Channel, ChannelKind, ChannelSummary } from "../../protocol/api/types";
-import { appendUnit, formatFixedNumber } from "./numbers";
+import { appendUnit, formatFixedNumber, MAX_DECIMAL_COUNT } from "./numbers";
 
 export const NO_READING_TEXT = "No reading";
 
@@ -17,7 +17,7 @@ export function getDecimalCount({ kind, scaleMin = 0, scaleMax = 100 }: ChannelS
   // About three significant digits at full scale: 41 %, 12.5 m, 2.35 bar.
   const span = Math.abs(scaleMax - scaleMin);
   if (span >= 100) return 0;
-  return Math.min(6, 3 - Math.ceil(Math.log10(span)));
+  return Math.min(MAX_DECIMAL_COUNT, 3 - Math.ceil(Math.log10(span)));
 }
 
 /** The number alone, with the channel's decimals: "9.2". */

@@ -1,3 +1,5 @@
+export const MAX_DECIMAL_COUNT = 6;
+
 const MINUS_SIGN = "\u2212";
 
 /** Formats `value` with exactly `decimalCount` decimals: "−18.0". Zero never has a sign. */
@@ -7,8 +9,8 @@ export function formatFixedNumber(value: number, decimalCount: number): string {
 }
 
 /** Formats `value` without trailing zeros, as a user would type a limit: "8", "−18.5". */
-export function formatNumber(value: number, maxDecimalCount = 6): string {
-  const text = formatFixedNumber(value, maxDecimalCount);
+export function formatNumber(value: number): string {
+  const text = formatFixedNumber(value, MAX_DECIMAL_COUNT);
   return text.replace(/(\.\d*?)0+$/, "$1").replace(/\.$/, "");
 }
 
@@ -17,6 +19,6 @@ export function appendUnit(text: string, unit: string): string {
 }
 
 /** "1 alarm", "2 alarms". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? "" : "s"}`;
 }

@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { type ApiClient, unwrapResponse } from "../../protocol/api/apiClient";
 import type { Channel, ChannelKind } from "../../protocol/api/types";
+import { listChannelsByKind } from "../channels/listChannelsByKind";
 import { queryKeys } from "../query/queryKeys";
 import { useServices } from "../services/ServicesProvider";
 import { buildTrend, type Trend } from "./buildTrend";
@@ -16,7 +17,7 @@ export function isRecordedKind(kind: ChannelKind): boolean {
 }
 
 export function listRecordedChannels(channels: readonly Channel[]): Channel[] {
-  return RECORDED_KINDS.flatMap((kind) => channels.filter((channel) => channel.kind === kind));
+  return listChannelsByKind(channels, RECORDED_KINDS);
 }
 
 /** The key holds the period and not its window, so that the chart stays on screen while the window advances. */

@@ -26,8 +26,8 @@ export function buildValueAxis(data: ValueRange, thresholds: readonly number[], 
   const highestValue = Math.max(data.maximum, ...nearThresholds);
   const step = roundUpStep(Math.max(highestValue - lowestValue, minimumSpan) / MAX_STEP_COUNT);
 
-  let lowestIndex = Math.floor(divideExactly(lowestValue, step));
-  let highestIndex = Math.ceil(divideExactly(highestValue, step));
+  let lowestIndex = Math.floor(divideAndRound(lowestValue, step));
+  let highestIndex = Math.ceil(divideAndRound(highestValue, step));
   if (highestIndex - lowestIndex < 2) {
     highestIndex += 1;
     // A current of 0 A gets no negative axis.
@@ -42,15 +42,15 @@ export function buildValueAxis(data: ValueRange, thresholds: readonly number[], 
 
 /** Returns 0 at the bottom of the axis and 1 at its top. */
 export function getValueFraction({ minimum, maximum }: ValueRange, value: number): number {
-  return divideExactly(value - minimum, maximum - minimum);
+  return divideAndRound(value - minimum, maximum - minimum);
 }
 
 function roundUpStep(step: number): number {
   const magnitude = 10 ** Math.floor(Math.log10(step));
-  return magnitude * (STEP_MULTIPLIERS.find((multiplier) => multiplier >= divideExactly(step, magnitude)) ?? 10);
+  return magnitude * (STEP_MULTIPLIERS.find((multiplier) => multiplier >= divideAndRound(step, magnitude)) ?? 10);
 }
 
 // In floating point, 0.3 / 0.1 is just below 3.
-function divideExactly(dividend: number, divisor: number): number {
+function divideAndRound(dividend: number, divisor: number): number {
   return Number((dividend / divisor).toFixed(9));
 }

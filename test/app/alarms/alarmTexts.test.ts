@@ -10,7 +10,7 @@ it.each([
   ["rule", "ruleChanged", "Rule changed by Site manager"],
   ["rule", "ruleDeleted", "Rule deleted by Site manager"],
   ["sensorFault", "ruleDeleted", "Rule deleted by Site manager"],
-] as const)("words the end of a %s alarm with the reason %s", (kind, clearReason, expectedText) => {
+] as const)("formats the end of a %s alarm with the reason %s", (kind, clearReason, expectedText) => {
   const alarm = buildAlarm({ ...CLEARED, kind, clearReason, clearedByName: "Site manager", threshold: null });
   expect(formatAlarmOutcome(alarm)).toBe(`${expectedText} after 7\u00a0min`);
 });
@@ -18,6 +18,6 @@ it.each([
 it.each([
   ["2027-01-08T23:00:00", "Acknowledged by Night shift at 14:25"],
   ["2027-01-09T01:00:00", "Acknowledged by Night shift on 8 Jan, 14:25"],
-])("words an acknowledgement as seen at %s", (now, expectedText) => {
+])("formats an acknowledgement as seen at %s", (now, expectedText) => {
   expect(formatAcknowledgement(buildAlarm(ACKNOWLEDGED), now)).toBe(expectedText);
 });

@@ -18,7 +18,7 @@ it("sends nothing when the connection that a tap lost returns 5 min later", asyn
   expect(postCommand).toHaveBeenCalledTimes(1);
 });
 
-it.each(["2020-01-01", "2030-01-01"])("dates a command by the server's clock on a phone set to %s", async (date) => {
+it.each(["2020-01-01", "2030-01-01"])("sets issuedAt by the server's clock on a phone set to %s", async (date) => {
   const { sentCommands } = await renderScreen("Dashboard");
   await advanceTime(3000);
   jest.setSystemTime(Date.parse(date));

@@ -64,6 +64,6 @@ it.each([1, 7, 64])("rejects a Wi-Fi password of %i characters", (length) => {
 it.each([
   ["Dock ", "This starts or ends with a space, which is sent too."],
   ["Loading dock", undefined],
-])("points out surrounding whitespace only: %j", (text, expected) => {
+])("returns a hint for surrounding whitespace only: %j", (text, expected) => {
   expect(getWhitespaceHint(text)).toBe(expected);
 });

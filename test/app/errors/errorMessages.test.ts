@@ -1,7 +1,7 @@
 import { getErrorMessage } from "../../../src/app/errors/errorMessages";
 import { ApiError } from "../../../src/protocol/api/ApiError";
 
-it("words a 403 as a missing permission", () => {
+it("describes a 403 as a missing permission", () => {
   expect(getErrorMessage(new ApiError("forbidden"))).toBe("You don’t have permission to do this.");
 });
 

@@ -34,7 +34,7 @@ it.each<[string, HistoryEntry["channel"], Partial<Command>]>([
   ["Cooler: Learn a code", buildChannel({ kind: "ir", name: "Cooler" }), { type: "irLearn", value: null }],
   ["Connect to Wi-Fi “Plant”", null, { type: "config", connType: "ap", ssid: "Plant" }],
   ["Connect by mobile modem", null, { type: "config", connType: "modem" }],
-])("titles a command %p", (expected, channel, overrides) => {
+])("formats the command title %p", (expected, channel, overrides) => {
   expect(formatEntry({ type: "command", channel, command: buildCommand(overrides) }).title).toBe(expected);
 });
 
@@ -84,7 +84,7 @@ it.each<[HistoryEntry["type"], string, HistoryEntry["details"]]>([
   ["memberLeft", "Left this device", {}],
   ["memberRemoved", "Removed Night shift", {}],
   ["ownershipTransferred", "Made Night shift the owner", {}],
-])("titles %s %p", (type, expected, details) => {
+])("formats the title of %s as %p", (type, expected, details) => {
   expect(formatEntry({ type, details, channel: COMPRESSOR, targetUserName: "Night shift" }).title).toBe(expected);
 });
 

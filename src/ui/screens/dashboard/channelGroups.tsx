@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 
+import { listChannelsByKind } from "../../../app/channels/listChannelsByKind";
 import type { Availability } from "../../../app/dashboard/availability";
 import type { BarsByChannelId } from "../../../app/trends/sparklineQueries";
 import type { Channel, ChannelKind } from "../../../protocol/api/types";
@@ -31,7 +32,7 @@ const GRID_LAYOUTS = {
 };
 
 export function TileGroup({ channels, availability, kinds, tileSize = "wide", barsByChannelId }: TileGroupProps) {
-  const tileChannels = selectChannels(channels, kinds);
+  const tileChannels = listChannelsByKind(channels, kinds);
 
   function renderTile(channel: Channel) {
     const tileProps = { channel, availability };
@@ -43,7 +44,7 @@ export function TileGroup({ channels, availability, kinds, tileSize = "wide", ba
   return (
     <>
       <TileGrid {...GRID_LAYOUTS[tileSize]}>{tileChannels.map(renderTile)}</TileGrid>
-      {selectChannels(tileChannels, ["relay"]).map((channel) => (
+      {listChannelsByKind(tileChannels, ["relay"]).map((channel) => (
         <CommandFailureNote key={channel.id} channel={channel} />
       ))}
     </>
@@ -51,7 +52,7 @@ export function TileGroup({ channels, availability, kinds, tileSize = "wide", ba
 }
 
 export function AnalogOutputGroup({ channels, availability }: ChannelGroupProps) {
-  const outputs = selectChannels(channels, ["dac"]);
+  const outputs = listChannelsByKind(channels, ["dac"]);
   if (outputs.length === 0) return null;
   return (
     <Card style={styles.analogOutputs}>
@@ -63,14 +64,9 @@ export function AnalogOutputGroup({ channels, availability }: ChannelGroupProps)
 }
 
 export function IrEntryGroup({ channels, ...cardProps }: ChannelGroupProps & { readonly canLearnCodes: boolean }) {
-  return selectChannels(channels, ["ir"]).map((channel) => (
+  return listChannelsByKind(channels, ["ir"]).map((channel) => (
     <IrEntryCard key={channel.id} channel={channel} {...cardProps} />
   ));
-}
-
-/** In the order of `kinds`. */
-function selectChannels(channels: readonly Channel[], kinds: readonly ChannelKind[]): Channel[] {
-  return kinds.flatMap((kind) => channels.filter((channel) => channel.kind === kind));
 }
 
 const styles = StyleSheet.create({
