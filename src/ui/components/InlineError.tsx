@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { Icon } from "./Icon";
+import { FirstLineIcon } from "./FirstLineIcon";
 import { ThemedText } from "./ThemedText";
 import { useAnnouncement } from "./useAnnouncement";
 
@@ -13,7 +13,7 @@ export function InlineError({ message }: InlineErrorProps) {
   useAnnouncement(message);
   return (
     <View style={styles.error}>
-      <Icon name="error" size={18} tone="danger" />
+      <FirstLineIcon textVariant="note" name="error" size={18} tone="danger" />
       <ThemedText role="alert" variant="note" tone="danger" style={styles.message}>
         {message}
       </ThemedText>

@@ -43,6 +43,7 @@ export function ListRow({
   const enabledTone = danger ? "danger" : undefined;
   const tone = disabled ? "secondary" : enabledTone;
   const isTextValue = typeof value === "string";
+  const contentStyle = [styles.content, isLargeText && styles.largeTextContent];
   const content = (
     <>
       {icon && <Icon name={icon} tone={tone ?? iconTone} />}
@@ -64,19 +65,19 @@ export function ListRow({
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.largeTextRow]}>
       {onPress ? (
         <Pressable
           role="button"
           {...accessibilityProps}
           disabled={disabled}
           onPress={() => onPress()}
-          style={({ pressed }) => [styles.content, pressed && { backgroundColor: colors.pressed }]}
+          style={({ pressed }) => [contentStyle, pressed && { backgroundColor: colors.pressed }]}
         >
           {content}
         </Pressable>
       ) : (
-        <View accessible {...accessibilityProps} style={styles.content}>
+        <View accessible {...accessibilityProps} style={contentStyle}>
           {content}
         </View>
       )}
@@ -96,6 +97,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.card,
     paddingVertical: 9,
   },
+  // The trailing control wraps to its own line before it narrows the texts enough to break a word.
+  largeTextRow: { flexWrap: "wrap", justifyContent: "flex-end" },
+  largeTextContent: { minWidth: 250 },
   texts: { flex: 1 },
   value: { maxWidth: "55%" },
   trailing: { maxWidth: "50%", paddingRight: SPACING.card },

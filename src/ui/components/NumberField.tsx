@@ -39,7 +39,7 @@ export function NumberField({ unit, signed = true, integer = false, ...fieldProp
 
 function toggleSign(text: string): string {
   const trimmedText = text.trim();
-  return /^[-−]/.test(trimmedText) ? trimmedText.slice(1) : `-${trimmedText.replace(/^\+/, "")}`;
+  return /^[-−–—]/.test(trimmedText) ? trimmedText.slice(1) : `-${trimmedText.replace(/^\+/, "")}`;
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACING } from "../theme/metrics";
+import { MAX_HEADER_FONT_SCALE } from "../theme/typography";
 import { useTheme } from "../theme/useTheme";
 import { IconButton } from "./IconButton";
 import { Subtitle } from "./Subtitle";
@@ -23,7 +24,7 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
       <View style={styles.bar}>
         {onBack && <IconButton icon="arrow_back" label="Back" onPress={onBack} />}
         <View style={[styles.titles, !onBack && styles.indentedTitles]}>
-          <ThemedText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          <ThemedText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {title}
           </ThemedText>
           <Subtitle numberOfLines={1}>{subtitle}</Subtitle>

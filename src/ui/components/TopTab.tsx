@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, type LayoutRectangle } from "react-native";
 
 import { MIN_TOUCH_SIZE, SPACING } from "../theme/metrics";
+import { MAX_HEADER_FONT_SCALE } from "../theme/typography";
 import { useIsLargeText } from "../theme/useIsLargeText";
 import { useTheme } from "../theme/useTheme";
 import { Badge } from "./Badge";
@@ -32,7 +33,13 @@ export function TopTab({ label, selected, badgeCount = 0, onPress, onLayout }: T
         pressed && { backgroundColor: colors.pressed },
       ]}
     >
-      <ThemedText variant="label" weight="semiBold" tone={selected ? "accent" : "secondary"} numberOfLines={1}>
+      <ThemedText
+        variant="label"
+        weight="semiBold"
+        tone={selected ? "accent" : "secondary"}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      >
         {label}
       </ThemedText>
       {badgeCount > 0 && <Badge label={badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(badgeCount)} />}
@@ -51,5 +58,5 @@ const styles = StyleSheet.create({
     gap: SPACING.tiny,
     padding: SPACING.tiny,
   },
-  wideTab: { paddingHorizontal: SPACING.gap },
+  wideTab: { paddingHorizontal: SPACING.small },
 });

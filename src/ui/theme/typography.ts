@@ -24,6 +24,8 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 export type TextWeight = "regular" | "medium" | "semiBold";
 
 export const MAX_FONT_SCALE = 2;
+/** For titles and tabs, which have one line. It keeps the badge of the Alarms tab on screen. */
+export const MAX_HEADER_FONT_SCALE = 1.5;
 
 const MAX_SCALED_FONT_SIZE = 44;
 

@@ -14,6 +14,7 @@ import { ListRow } from "../../components/ListRow";
 import { SectionHeader } from "../../components/SectionHeader";
 import { ThemedText } from "../../components/ThemedText";
 import { SPACING } from "../../theme/metrics";
+import { useIsLargeText } from "../../theme/useIsLargeText";
 import { ActionConfirmationDialog } from "../ActionConfirmationDialog";
 
 interface IrCodeSectionProps {
@@ -47,6 +48,7 @@ export function IrCodeSection(rowProps: IrCodeSectionProps) {
 function IrCodeRow({ channel, slot, canLearn, onLearn }: IrCodeSectionProps & { readonly slot: IrSlot }) {
   const now = useCurrentTime();
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const deleteIrCode = useDeleteIrCode(channel);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -65,9 +67,13 @@ function IrCodeRow({ channel, slot, canLearn, onLearn }: IrCodeSectionProps & { 
         title={label}
         subtitle={statusText}
         value={
-          <ThemedText variant="label" weight="semiBold" tone={canLearn ? "link" : "secondary"}>
-            {actionLabel}
-          </ThemedText>
+          isLargeText ? (
+            actionLabel
+          ) : (
+            <ThemedText variant="label" weight="semiBold" tone={canLearn ? "link" : "secondary"}>
+              {actionLabel}
+            </ThemedText>
+          )
         }
         trailing={
           code && (

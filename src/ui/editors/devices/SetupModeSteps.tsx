@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "../../components/Card";
-import { Icon } from "../../components/Icon";
+import { FirstLineIcon } from "../../components/FirstLineIcon";
 import { ThemedText } from "../../components/ThemedText";
 
 const STEPS = [
@@ -14,7 +14,7 @@ export function SetupModeSteps({ hasConnected }: { readonly hasConnected: boolea
   return (
     <Card tone="warning" style={styles.card}>
       <View style={styles.row}>
-        <Icon name="cloud_off" tone="warning" />
+        <FirstLineIcon textVariant="name" name="cloud_off" tone="warning" />
         <ThemedText role="heading" variant="name" style={styles.text}>
           {hasConnected ? "The module is offline" : "The module isn’t online yet"}
         </ThemedText>

@@ -6,11 +6,12 @@ import { formatAlarmTitle } from "../../../app/alarms/alarmTitles";
 import { attachUnits } from "../../../app/format/attachUnits";
 import type { Alarm } from "../../../protocol/api/types";
 import { Card } from "../../components/Card";
-import { Icon } from "../../components/Icon";
+import { FirstLineIcon } from "../../components/FirstLineIcon";
 import { Subtitle } from "../../components/Subtitle";
 import { ThemedText } from "../../components/ThemedText";
 import type { IconName } from "../../theme/icons";
 import { MIN_TOUCH_SIZE, OPACITIES, SPACING } from "../../theme/metrics";
+import { useIsLargeText } from "../../theme/useIsLargeText";
 import { AcknowledgeButton } from "./AcknowledgeButton";
 import { AlarmNote } from "./AlarmNote";
 import { AlarmValues } from "./AlarmValues";
@@ -32,6 +33,7 @@ export interface AlarmItemProps {
 
 export const ActiveAlarmCard = memo(function ActiveAlarmCard({ alarm, now }: AlarmItemProps) {
   const openProps = useOpenAlarm(alarm);
+  const isLargeText = useIsLargeText();
   const title = formatAlarmTitle(alarm);
   const subtitle = formatAlarmSubtitle(alarm, now);
   const acknowledgement = formatAcknowledgement(alarm, now);
@@ -43,7 +45,8 @@ export const ActiveAlarmCard = memo(function ActiveAlarmCard({ alarm, now }: Ala
         aria-label={`${title}, ${subtitle}`}
         style={({ pressed }) => [styles.header, pressed && styles.pressed]}
       >
-        <Icon
+        <FirstLineIcon
+          textVariant="name"
           name={KIND_ICONS[alarm.kind] ?? "warning"}
           size={ICON_SIZE}
           tone={acknowledgement ? "warning" : "danger"}
@@ -52,13 +55,13 @@ export const ActiveAlarmCard = memo(function ActiveAlarmCard({ alarm, now }: Ala
           <ThemedText variant="name">{attachUnits(title)}</ThemedText>
           <Subtitle>{subtitle}</Subtitle>
         </View>
-        <Icon name="chevron_right" tone="secondary" />
+        <FirstLineIcon textVariant="name" name="chevron_right" tone="secondary" />
       </Pressable>
       <View style={styles.details}>
         {alarm.threshold !== null && <AlarmValues alarm={alarm} />}
         {acknowledgement && (
           <View style={[styles.acknowledgement, !alarm.note && styles.lastRow]}>
-            <ThemedText variant="caption" style={styles.acknowledgementText}>
+            <ThemedText variant="caption" style={[styles.acknowledgementText, isLargeText && styles.fullWidth]}>
               {acknowledgement}
             </ThemedText>
             <NoteButton alarm={alarm} />
@@ -79,8 +82,15 @@ const styles = StyleSheet.create({
   header: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", gap: ICON_GAP, paddingBottom: SPACING.tiny },
   texts: { flex: 1 },
   details: { marginLeft: ICON_SIZE + ICON_GAP },
-  acknowledgement: { flexDirection: "row", alignItems: "center", gap: SPACING.small, marginVertical: -SPACING.tiny },
+  acknowledgement: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.small,
+    marginVertical: -SPACING.tiny,
+  },
   acknowledgementText: { flex: 1, paddingVertical: 10 },
+  fullWidth: { minWidth: "100%" },
   lastRow: { marginBottom: -SPACING.gap },
   action: { marginTop: SPACING.small },
   pressed: { opacity: OPACITIES.pressed },

@@ -1,6 +1,7 @@
 import { memo } from "react";
 
 import { formatTestDeviceStatus } from "../../../app/devices/deviceCardTexts";
+import { attachUnits } from "../../../app/format/attachUnits";
 import { ListGroup } from "../../components/ListGroup";
 import { ListRow } from "../../components/ListRow";
 import { OnlineStatus } from "../../components/OnlineStatus";
@@ -21,7 +22,7 @@ export const TestDeviceCard = memo(function TestDeviceCard({
         icon="push_pin"
         iconTone="pinned"
         title={device.name}
-        subtitle={<OnlineStatus online={isFresh && device.online} label={status} />}
+        subtitle={<OnlineStatus online={isFresh && device.online} label={attachUnits(status)} />}
         onPress={() => onOpen(device.id)}
       />
     </ListGroup>

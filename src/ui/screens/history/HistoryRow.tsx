@@ -1,6 +1,7 @@
 import { memo } from "react";
 
 import { useApplyLocalTexts } from "../../../app/devices/useApplyLocalTexts";
+import { attachUnits } from "../../../app/format/attachUnits";
 import { formatTime } from "../../../app/format/times";
 import { formatEntryTexts } from "../../../app/history/entryTexts";
 import type { HistoryEntry } from "../../../protocol/api/types";
@@ -25,8 +26,8 @@ export const HistoryRow = memo(function HistoryRow({ entry, currentUserId }: His
     <ListRow
       icon={icon}
       iconTone={iconTone}
-      title={title}
-      subtitle={subtitle || undefined}
+      title={attachUnits(title)}
+      subtitle={attachUnits(subtitle) || undefined}
       // With large text, the row moves a string below its subtitle.
       value={isLargeText ? time : <Subtitle>{time}</Subtitle>}
     />

@@ -6,7 +6,7 @@ import { useIsOffline } from "../../../app/live/useIsOffline";
 import { useAcceptInvitation, useDeleteInvitation } from "../../../app/members/invitationQueries";
 import type { Invitation } from "../../../protocol/api/types";
 import { Card } from "../../components/Card";
-import { Icon } from "../../components/Icon";
+import { FirstLineIcon } from "../../components/FirstLineIcon";
 import { InlineError } from "../../components/InlineError";
 import { RaisedButton } from "../../components/RaisedButton";
 import { Subtitle } from "../../components/Subtitle";
@@ -26,7 +26,7 @@ export function ReceivedInvitationCard({ invitation }: { readonly invitation: In
   return (
     <Card style={styles.column}>
       <View style={styles.row}>
-        <Icon name="person_add" tone="link" />
+        <FirstLineIcon textVariant="name" name="person_add" tone="link" />
         <View style={styles.fill}>
           <ThemedText variant="name">{deviceName}</ThemedText>
           <Subtitle>{`${invitedByName} invited you to watch it, switch it and get its alarms.`}</Subtitle>

@@ -52,7 +52,7 @@ export function IntervalReadout({ channel, interval, now, onClose }: IntervalRea
     ? `Low ${appendUnit(texts.low, unit)} · High ${appendUnit(texts.high, unit)}`
     : "Nothing was recorded";
   return (
-    <View>
+    <View style={styles.intervalReadout}>
       <Readout caption={formatTimeSpan(interval, now)} detail={detail}>
         {texts ? (
           <ValueWithUnit value={texts.average} unit={`${unit} average`.trim()} />
@@ -83,5 +83,6 @@ function Readout({ caption, detail, children }: ReadoutProps) {
 }
 
 const styles = StyleSheet.create({
+  intervalReadout: { paddingRight: SPACING.large },
   close: { position: "absolute", top: -SPACING.card, right: -SPACING.card },
 });

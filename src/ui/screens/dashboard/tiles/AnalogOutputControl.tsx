@@ -10,6 +10,7 @@ import { PercentSlider } from "../../../components/PercentSlider";
 import { TextLink } from "../../../components/TextLink";
 import { ThemedText } from "../../../components/ThemedText";
 import { SPACING } from "../../../theme/metrics";
+import { useIsLargeText } from "../../../theme/useIsLargeText";
 import type { ChannelTileProps } from "./ChannelTileProps";
 import { CommandFailureNote } from "./CommandFailureNote";
 import { EditChannelButton } from "./EditChannelButton";
@@ -20,6 +21,7 @@ export const AnalogOutputControl = memo(function AnalogOutputControl({ channel, 
   const { pendingValue, failure, sendValue } = useChannelControl(channel);
   const [previewValue, setPreviewValue] = useState<number>();
   const [isEntryOpen, setIsEntryOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   useDisableTabSwiping(previewValue !== undefined);
 
   const { name, state } = channel;
@@ -35,8 +37,8 @@ export const AnalogOutputControl = memo(function AnalogOutputControl({ channel, 
 
   return (
     <View style={failure && styles.controlWithFailure}>
-      <View style={styles.header}>
-        <View style={styles.title}>
+      <View style={[styles.header, isLargeText && styles.largeTextHeader]}>
+        <View style={[styles.title, isLargeText && styles.largeTextTitle]}>
           {state.inAlarm && <Icon name="warning" size={18} tone="danger" />}
           <ThemedText variant="name" tone={isDisabled ? "secondary" : "default"} style={styles.name}>
             {name}
@@ -83,6 +85,8 @@ const styles = StyleSheet.create({
   controlWithFailure: { paddingBottom: SPACING.gap },
   header: { flexDirection: "row", alignItems: "center", marginTop: -10, marginBottom: -14, marginRight: -SPACING.card },
   title: { flex: 1, flexDirection: "row", alignItems: "center", gap: 6, paddingVertical: SPACING.small },
+  largeTextHeader: { flexWrap: "wrap", justifyContent: "flex-end" },
+  largeTextTitle: { minWidth: 190 },
   name: { flexShrink: 1 },
   value: { justifyContent: "flex-end", paddingLeft: SPACING.small },
 });

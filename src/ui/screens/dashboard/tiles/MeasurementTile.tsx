@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Icon } from "../../../components/Icon";
+import { FirstLineIcon } from "../../../components/FirstLineIcon";
 import { type ChartBar, hasTrend, MiniBarChart } from "../../../components/MiniBarChart";
 import { Subtitle } from "../../../components/Subtitle";
 import { ThemedText } from "../../../components/ThemedText";
@@ -37,9 +37,9 @@ export const MeasurementTile = memo(function MeasurementTile({ bars, ...tileProp
     <InputCard {...tileProps} accessibilityHint="Opens its trend" editButtonBottom={32} onPress={openTrend}>
       <View style={styles.title}>
         {channel.state.inAlarm ? (
-          <Icon name="warning" size={18} tone="danger" />
+          <FirstLineIcon textVariant="caption" name="warning" size={18} tone="danger" />
         ) : (
-          <Icon name={CHANNEL_ICONS[channel.kind]} size={18} tone="secondary" />
+          <FirstLineIcon textVariant="caption" name={CHANNEL_ICONS[channel.kind]} size={18} tone="secondary" />
         )}
         <ThemedText variant="caption" tone="secondary" style={styles.name}>
           {channel.name}
