@@ -4,8 +4,8 @@ import { formatNumber } from "../format/numbers";
 export const MAX_MAGNITUDE = 1e9;
 
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
-// The comma of "1,500" can separate thousands or decimals. A decimal needs no final zero, so both can be retyped.
-const AMBIGUOUS_COMMA_PATTERN = /^\D*[1-9]\d{0,2},\d\d0\s*$/;
+// The comma of "1,500" can separate thousands or decimals.
+const AMBIGUOUS_COMMA_PATTERN = /^\D*[1-9]\d{0,2},\d{3}\s*$/;
 // The true minus that the app displays, and the dashes that smart punctuation makes of a hyphen.
 const LEADING_MINUS_PATTERN = /^[-\u2212\u2013\u2014]\s*/;
 
@@ -51,6 +51,8 @@ export function validateNumber(
 }
 
 function formatAmbiguityMessage(text: string, decimalValue: number): string {
-  const decimalText = formatNumber(decimalValue).replace(".", ",");
+  const shortestText = formatNumber(decimalValue).replace(".", ",");
+  // Some keypads have no decimal point, so a fourth decimal marks the comma as a decimal separator.
+  const decimalText = AMBIGUOUS_COMMA_PATTERN.test(shortestText) ? `${shortestText}0` : shortestText;
   return `“${text.trim()}” has two meanings. Enter ${formatNumber(decimalValue * 1000)} or ${decimalText}.`;
 }

@@ -33,12 +33,13 @@ describe("validateNumber", () => {
 
   it.each([
     ["1,500", "“1,500” has two meanings. Enter 1500 or 1,5."],
+    ["4,095", "“4,095” has two meanings. Enter 4095 or 4,0950."],
     [" -10,000 ", "“-10,000” has two meanings. Enter −10000 or −10."],
   ])("does not read the possible thousands separator in %p as a decimal comma", (text, expected) => {
     expect(validateNumber(text)).toBe(expected);
   });
 
-  it.each(["0,500", "1,50", "1,255", "1000,500"])("accepts the decimal comma in %p", (text) => {
+  it.each(["0,500", "1,50", "4,0950", "1000,500"])("accepts the decimal comma in %p", (text) => {
     expect(validateNumber(text)).toBeUndefined();
   });
 
