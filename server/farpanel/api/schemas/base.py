@@ -1,5 +1,6 @@
+from functools import cache
 from http import HTTPStatus
-from typing import Generic, TypeVar
+from typing import Any, Generic, TypeVar
 from uuid import UUID
 
 from flask import Response
@@ -12,6 +13,12 @@ Item = TypeVar("Item")
 class RequestSchema(BaseModel):
     # A misspelled field is refused instead of silently ignored.
     model_config = ConfigDict(alias_generator=to_camel, extra="forbid", use_attribute_docstrings=True)
+
+    @classmethod
+    @cache
+    def model_json_schema(cls, **options: Any) -> dict[str, Any]:  # type: ignore[override]  # noqa: ANN401
+        """flask-openapi3 calls this for every request with a query schema, and one call takes over a millisecond."""
+        return super().model_json_schema(**options)
 
 
 class ResponseSchema(BaseModel):

@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ARRAY, Select, Uuid, any_, literal, select
 from sqlalchemy.orm import Session
 
 from farpanel.domain.history import HistoryDetails, HistoryEntryType
@@ -87,7 +87,9 @@ def load_rows_by_id(
     known_ids = {row_id for row_id in row_ids if row_id is not None}
     if not known_ids:
         return {}
-    return {row.id: row for row in session.scalars(select(model).where(model.id.in_(known_ids)))}
+    # Unlike IN, an array gives one statement text for any number of ids, which the driver parses and prepares once.
+    statement = select(model).where(model.id == any_(literal(list(known_ids), ARRAY(Uuid))))
+    return {row.id: row for row in session.scalars(statement)}
 
 
 def _load_entry_user_names(session: Session, device: Device, entries: Sequence[HistoryEntry]) -> dict[UUID | None, str]:
