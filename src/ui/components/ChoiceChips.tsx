@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import type { IconName } from "../theme/icons";
 import { Chip } from "./Chip";
@@ -20,9 +20,17 @@ export interface ChoiceProps<Value> {
 
 interface ChoiceChipsProps<Value> extends FieldProps, ChoiceProps<Value> {
   readonly disabled?: boolean;
+  readonly chipStyle?: StyleProp<ViewStyle>;
 }
 
-export function ChoiceChips<Value>({ options, value, onChange, disabled, ...fieldProps }: ChoiceChipsProps<Value>) {
+export function ChoiceChips<Value>({
+  options,
+  value,
+  onChange,
+  disabled,
+  chipStyle,
+  ...fieldProps
+}: ChoiceChipsProps<Value>) {
   return (
     <FieldFrame {...fieldProps}>
       <View role="radiogroup" aria-label={fieldProps.label} style={styles.chips}>
@@ -36,7 +44,7 @@ export function ChoiceChips<Value>({ options, value, onChange, disabled, ...fiel
             icon={option.icon}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={styles.chip}
+            style={[styles.chip, chipStyle]}
           />
         ))}
       </View>

@@ -68,7 +68,7 @@ export function AddDeviceScreen({ navigation }: RootScreenProps<"AddDevice">) {
         ref={nameRef}
         label="Name"
         hint="Optional. Alarms show this name."
-        placeholder="Cold room 2"
+        placeholder="Such as Cold room 2"
         autoComplete="off"
         returnKeyType="done"
         onSubmitEditing={form.submit}

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
 import {
   EXPORT_PRESETS,
@@ -33,6 +34,7 @@ export function ExportPeriodField({ value, error, onChange }: ExportPeriodFieldP
         hint={`${formatDateRange(resolveDateRange(value, now), now)}, in ${timeZoneName} time`}
         error={error}
         options={PERIOD_OPTIONS}
+        chipStyle={styles.chip}
         value={isPreset ? value : "custom"}
         onChange={(option) => (option === "custom" ? setIsSheetOpen(true) : onChange(option))}
       />
@@ -47,3 +49,8 @@ export function ExportPeriodField({ value, error, onChange }: ExportPeriodFieldP
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // At most three in a row, so that the six options form two equal rows.
+  chip: { minWidth: "25%" },
+});
