@@ -3,6 +3,8 @@ import type { DeviceSummary } from "../../protocol/api/types";
 /** From this many devices on, the list has a search field. */
 export const MIN_SEARCHABLE_DEVICE_COUNT = 8;
 
+const NAME_COLLATOR = new Intl.Collator(undefined, { numeric: true });
+
 export type DeviceListItem =
   | { readonly type: "header"; readonly key: string; readonly title: string }
   | { readonly type: "testDevice" | "device"; readonly key: string; readonly device: DeviceSummary };
@@ -16,7 +18,7 @@ export function buildDeviceListItems(devices: readonly DeviceSummary[], searchTe
   const matchingDevices = filterDevices(devices, searchText);
   const memberDevices = matchingDevices
     .filter(({ isShared }) => !isShared)
-    .sort((first, second) => getUrgency(second) - getUrgency(first));
+    .sort((first, second) => getUrgency(second) - getUrgency(first) || NAME_COLLATOR.compare(first.name, second.name));
   return [
     ...matchingDevices.filter(({ isShared }) => isShared).map(buildDeviceItem),
     ...buildGroupItems(

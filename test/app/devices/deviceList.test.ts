@@ -16,6 +16,11 @@ it("orders devices by urgency under their group headers", () => {
   expect(listKeys(devices)).toEqual(["Needs attention", "inAlarm", "offline", "neverConnected", "Normal", "normal"]);
 });
 
+it("orders the numbers in names by value", () => {
+  const devices = ["Store 10", "store 9", "Store 1"].map((name) => ({ id: name, name }));
+  expect(listKeys(devices)).toEqual(["Normal", "Store 1", "store 9", "Store 10"]);
+});
+
 it("pins the test device above the groups, even in alarm", () => {
   expect(listKeys([{ id: "own" }, { id: "test", isShared: true, activeAlarmCount: 1 }])).toEqual([
     "test",
@@ -29,7 +34,7 @@ it.each([
   ["2 room", ["second"]],
   ["2", ["second"]],
   ["a4:cf:12", ["first"]],
-  ["   ", ["first", "second"]],
+  ["   ", ["second", "first"]],
   [".*", []],
   ["----", []],
 ])("finds the devices that match %j", (searchText, expectedIds) => {
