@@ -19,6 +19,7 @@ import { SectionHeader } from "../../components/SectionHeader";
 import { ThemedText } from "../../components/ThemedText";
 import { QueryPlaceholder } from "../../editors/QueryPlaceholder";
 import type { DeviceTabProps, RootNavigation } from "../../navigation/routes";
+import { NotificationPermissionBanner } from "../NotificationPermissionBanner";
 import { StaleDataBanner } from "../StaleDataBanner";
 import { AlarmRuleRow } from "./AlarmRuleRow";
 
@@ -62,6 +63,7 @@ export function AlarmRuleListScreen({ deviceId }: Pick<DeviceTabProps<"Rules">, 
   return (
     <ScrollContainer onRefresh={() => Promise.all([rulesQuery.refetch(), alarmsQuery.refetch()])}>
       <StaleDataBanner query={rulesQuery} />
+      {!device.isShared && <NotificationPermissionBanner />}
       {!canEdit && <Banner icon="lock" message={getReadOnlyMessage(device)} />}
       {rules.length === 0 ? (
         <EmptyListMessage

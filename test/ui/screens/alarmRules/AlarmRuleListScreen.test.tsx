@@ -1,6 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
-import { buildAlarm, buildAlarmRule } from "../../../support/factories";
+import { buildAlarm, buildAlarmRule, buildDevice } from "../../../support/factories";
 import { pressControl } from "../../../support/fakeTimerActions";
 import { renderScreen } from "../../../support/renderScreen";
 import { buildErrorResponse } from "../../../support/stubApiRoutes";
@@ -44,6 +44,12 @@ it.each([
 it("lists the built-in alarms when there is no rule", async () => {
   await renderScreen("Rules");
   expect(screen.getAllByText(/^(No rules yet|Device offline|Sensor fault)$/)).toHaveLength(3);
+});
+
+it("asks for the notification permission, which a new owner has not yet given", async () => {
+  const { services } = await renderScreen("Rules", { routes: { "GET /devices": () => ({ items: [buildDevice()] }) } });
+  act(() => services.pushRegistrar.permission.set("undetermined"));
+  expect(screen.getByRole("button", { name: "Allow notifications" })).toBeOnTheScreen();
 });
 
 it("has no controls on the test device", async () => {
