@@ -10,7 +10,12 @@ import type { ChartData } from "./ChartData";
 /** The figures of a trend, and in words what the chart shows only by shape or color. */
 export function TrendSummary({ channel, trend, summary, thresholds, now }: ChartData) {
   const { low, average, high } = formatStatistics(channel, summary);
-  const notes = [describeOtherUnits(trend), describeGaps(trend, now), describeThresholds(thresholds, summary.unit)]
+  const notes = [
+    summary.unit !== channel.unit && "The bars are in the unit that this input had at the time.",
+    describeOtherUnits(trend),
+    describeGaps(trend, now),
+    describeThresholds(thresholds, summary.unit),
+  ]
     .filter(Boolean)
     .join("\n");
   return (

@@ -1,3 +1,4 @@
+import { updateModule } from "../../../support/simulator";
 import type { AppPage } from "../../support/createAppPage";
 import { createColdRoom, createDeviceWithLongTexts, getSeededDevice } from "../../support/deviceFixtures";
 import { waitForText } from "../../support/formActions";
@@ -48,7 +49,10 @@ export const scenes: Scene[] = [
     name: "trends-long-texts",
     beforeCapture: setPageHeight(844),
     async arrange(appPage) {
-      await openDeviceTab(appPage, "Trends", await createDeviceWithLongTexts());
+      const fixture = await createDeviceWithLongTexts();
+      // The chart needs a report that is newer than the change of unit.
+      await updateModule(fixture.device.serial, { reportOverrides: { adc: [900, 1760] } });
+      await openDeviceTab(appPage, "Trends", fixture);
       await appPage.page.getByRole("button", { name: /^Channel:/ }).click();
       await appPage.page.getByRole("radio", { name: "Emergency compressor" }).last().click();
       await appPage.page.getByRole("slider", { name: /litres/ }).waitFor();

@@ -156,6 +156,12 @@ describe("after a change of unit", () => {
     expect(screen.getByText("Low 2.00 bar · High 6.00 bar")).toBeOnTheScreen();
   });
 
+  it("says that a chart is in the earlier unit", async () => {
+    await openTrends({ params: OLD_ALARM_PARAMS });
+
+    expect(screen.getByText(/^The bars are in the unit that this input had/)).toBeOnTheScreen();
+  });
+
   it("draws no current threshold over readings in the earlier unit", async () => {
     await openTrends({ params: OLD_ALARM_PARAMS });
 
