@@ -9,9 +9,10 @@ from farpanel.services.exports.alarm_wording import CLEAR_REASON_TEXTS, describe
 from farpanel.services.exports.csv_format import (
     CsvRow,
     CsvTable,
-    RowBatch,
+    LineBatch,
     TableSource,
     convert_to_minutes,
+    format_line,
     format_local_time,
     round_measurement,
 )
@@ -40,7 +41,7 @@ def create_alarms_table(source: TableSource) -> CsvTable:
     return CsvTable(HEADER, _iterate_batches(source))
 
 
-def _iterate_batches(source: TableSource) -> Iterator[RowBatch]:
+def _iterate_batches(source: TableSource) -> Iterator[LineBatch]:
     # An alarm that started before the range belongs to the range's record for as long as it stayed active.
     reaches_range = or_(Alarm.cleared_at.is_(None), Alarm.cleared_at >= source.time_range.start_time)
     for alarms in iterate_record_batches(source, Alarm, Alarm.started_at, reaches_range):
@@ -48,7 +49,7 @@ def _iterate_batches(source: TableSource) -> Iterator[RowBatch]:
         user_ids = (user_id for alarm in alarms for user_id in (alarm.ack_by, alarm.cleared_by))
         user_names = load_user_names(source.session, user_ids)
         rows = [_format_alarm(alarm, channels.get(alarm.channel_id), user_names, source.time_zone) for alarm in alarms]
-        yield RowBatch(rows, max(alarms[-1].started_at, source.time_range.start_time))
+        yield LineBatch([format_line(row) for row in rows], max(alarms[-1].started_at, source.time_range.start_time))
 
 
 def _format_alarm(

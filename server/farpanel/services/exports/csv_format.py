@@ -2,7 +2,7 @@
 
 import csv
 import io
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Literal, NamedTuple
@@ -14,6 +14,7 @@ from farpanel.domain.readings import TimeRange
 from farpanel.models import Device
 
 CONTENT_TYPE = "text/csv; charset=utf-8"
+LINE_TERMINATOR = csv.excel.lineterminator
 # Spreadsheets in East Asian locales also start a formula at the full-width forms.
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "＝", "＋", "－", "＠")
 LARGE_VALUE_MAGNITUDE = 1000
@@ -29,8 +30,8 @@ class TableSource:
     time_zone: ZoneInfo
 
 
-class RowBatch(NamedTuple):
-    rows: list[CsvRow]
+class LineBatch(NamedTuple):
+    lines: list[str]
     # The table is complete up to this time.
     end_time: datetime
 
@@ -39,14 +40,14 @@ class CsvTable(NamedTuple):
     """Each batch comes from its own queries, so the consumer can commit between batches."""
 
     header: CsvRow
-    batches: Iterator[RowBatch]
+    batches: Iterator[LineBatch]
 
 
-def encode_rows(rows: Iterable[CsvRow]) -> bytes:
+def format_line(row: CsvRow) -> str:
     buffer = io.StringIO()
     # Quoted text stays in one cell when a spreadsheet also splits at semicolons or tabs.
-    csv.writer(buffer, quoting=csv.QUOTE_NONNUMERIC).writerows(map(_escape_formulas, rows))
-    return buffer.getvalue().encode()
+    csv.writer(buffer, quoting=csv.QUOTE_NONNUMERIC).writerow(_escape_formulas(row))
+    return buffer.getvalue()
 
 
 def format_local_time(

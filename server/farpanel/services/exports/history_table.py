@@ -6,9 +6,10 @@ from farpanel.services.exports.alarm_wording import describe_condition
 from farpanel.services.exports.csv_format import (
     CsvRow,
     CsvTable,
-    RowBatch,
+    LineBatch,
     TableSource,
     convert_to_minutes,
+    format_line,
     format_local_time,
     round_measurement,
 )
@@ -35,11 +36,12 @@ def create_history_table(source: TableSource) -> CsvTable:
     return CsvTable(HEADER, _iterate_batches(source))
 
 
-def _iterate_batches(source: TableSource) -> Iterator[RowBatch]:
+def _iterate_batches(source: TableSource) -> Iterator[LineBatch]:
     reaches_range = HistoryEntry.created_at >= source.time_range.start_time
     for records in iterate_record_batches(source, HistoryEntry, HistoryEntry.created_at, reaches_range):
         entries = resolve_history_entries(source.session, source.device, records)
-        yield RowBatch([_format_entry(entry, source.time_zone) for entry in entries], entries[-1].created_at)
+        lines = [format_line(_format_entry(entry, source.time_zone)) for entry in entries]
+        yield LineBatch(lines, entries[-1].created_at)
 
 
 def _format_entry(entry: ResolvedHistoryEntry, time_zone: ZoneInfo) -> CsvRow:

@@ -1,28 +1,48 @@
-from collections.abc import Iterator
+"""PostgreSQL formats the numbers of this table, because a year has two million of them."""
+
+from collections.abc import Iterator, Sequence
 from datetime import timedelta
-from typing import Any
-from zoneinfo import ZoneInfo
+from functools import lru_cache
 
-from sqlalchemy import Row, text
+from sqlalchemy import text
 
+from farpanel.domain.channels import FixedChannel
 from farpanel.domain.enums import ChannelKind
-from farpanel.domain.readings import RECORDED_CHANNELS, align_to_readings, compute_average, split_time_range
+from farpanel.domain.readings import RECORDED_CHANNELS, align_to_readings, split_time_range
 from farpanel.models import Device
+from farpanel.models.reading import get_column_prefix
 from farpanel.services.exports.csv_format import (
+    LINE_TERMINATOR,
     CsvRow,
     CsvTable,
-    RowBatch,
+    LineBatch,
     TableSource,
+    format_line,
     format_local_time,
-    round_measurement,
 )
-from farpanel.services.readings.sql import STATISTIC_COLUMNS_SQL
 
 # 2,016 rows.
 BATCH_DURATION = timedelta(days=7)
 
+# Numbers get 15 - 6 significant digits, which hides the rounding errors of sums and scaling.
+_PRECISION_STATEMENT = text("SET LOCAL extra_float_digits = -6")
+_STATISTICS_TEMPLATE = "{prefix}_minimum, {prefix}_sum / nullif({prefix}_count, 0), {prefix}_maximum"
+
+
+def _format_cells_sql(channels: Sequence[FixedChannel]) -> str:
+    """Return SQL for the comma-separated statistics of `channels`, in which NULL is an empty cell."""
+    prefixes = [get_column_prefix(channel.kind, channel.channel_index) for channel in channels]
+    statistics = ", ".join(_STATISTICS_TEMPLATE.format(prefix=prefix) for prefix in prefixes)
+    return f"array_to_string(ARRAY[{statistics}], ',', '')"
+
+
+*_SENSOR_CHANNELS, _ADC0_CHANNEL, _ADC1_CHANNEL = RECORDED_CHANNELS
 _BATCH_QUERY = text(f"""
-    SELECT started_at, adc0_unit, adc1_unit, {STATISTIC_COLUMNS_SQL} FROM readings
+    SELECT
+        started_at, {_format_cells_sql(_SENSOR_CHANNELS)},
+        {_format_cells_sql([_ADC0_CHANNEL])}, adc0_unit,
+        {_format_cells_sql([_ADC1_CHANNEL])}, adc1_unit
+    FROM readings
     WHERE device_id = :device_id AND started_at >= :start_time AND started_at < :end_time
     ORDER BY started_at
 """)
@@ -46,22 +66,18 @@ def _build_header(device: Device) -> CsvRow:
     return header
 
 
-def _iterate_batches(source: TableSource) -> Iterator[RowBatch]:
+def _iterate_batches(source: TableSource) -> Iterator[LineBatch]:
     for time_range in split_time_range(align_to_readings(source.time_range), BATCH_DURATION):
-        readings = source.session.execute(_BATCH_QUERY, {"device_id": source.device.id, **time_range._asdict()}).all()
-        yield RowBatch([_format_reading(reading, source.time_zone) for reading in readings], time_range.end_time)
+        source.session.execute(_PRECISION_STATEMENT)
+        rows = source.session.execute(_BATCH_QUERY, {"device_id": source.device.id, **time_range._asdict()}).all()
+        lines = [
+            f'"{format_local_time(started_at, source.time_zone, "minutes")}",{sensor_cells},'
+            f"{adc0_cells},{_format_unit(adc0_unit)},{adc1_cells},{_format_unit(adc1_unit)}{LINE_TERMINATOR}"
+            for started_at, sensor_cells, adc0_cells, adc0_unit, adc1_cells, adc1_unit in rows
+        ]
+        yield LineBatch(lines, time_range.end_time)
 
 
-def _format_reading(reading: Row[*tuple[Any, ...]], time_zone: ZoneInfo) -> CsvRow:
-    values = iter(reading)
-    row: list[str | float | None] = [format_local_time(next(values), time_zone, "minutes")]
-    adc_units = next(values), next(values)
-    for channel, count, minimum, maximum, value_sum in zip(
-        RECORDED_CHANNELS, values, values, values, values, strict=True
-    ):
-        statistics = minimum, compute_average(value_sum, count, minimum, maximum) if count else None, maximum
-        if channel.kind is ChannelKind.ADC:
-            row += *map(round_measurement, statistics), adc_units[channel.channel_index]
-        else:
-            row += statistics
-    return row
+@lru_cache
+def _format_unit(unit: str) -> str:
+    return format_line([unit]).removesuffix(LINE_TERMINATOR)

@@ -21,7 +21,7 @@ from farpanel.models import Device, Export
 from farpanel.models.export import get_file_key
 from farpanel.services.context import ServiceContext
 from farpanel.services.exports.alarms_table import create_alarms_table
-from farpanel.services.exports.csv_format import CONTENT_TYPE, TableSource, encode_rows
+from farpanel.services.exports.csv_format import CONTENT_TYPE, TableSource, format_line
 from farpanel.services.exports.history_table import create_history_table
 from farpanel.services.exports.readings_table import create_readings_table
 
@@ -105,11 +105,11 @@ def _write_table(context: ServiceContext, export: Export, csv_file: IO[bytes]) -
     time_range = TimeRange(export.start_time, export.end_time)
     table = _TABLE_FACTORIES[export.kind](TableSource(context.session, device, time_range, ZoneInfo(export.time_zone)))
     # Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
-    csv_file.write(BOM_UTF8 + encode_rows([table.header]))
+    csv_file.write(BOM_UTF8 + format_line(table.header).encode())
     row_count = 0
-    for rows, end_time in table.batches:
-        csv_file.write(encode_rows(rows))
-        row_count += len(rows)
+    for lines, end_time in table.batches:
+        csv_file.write("".join(lines).encode())
+        row_count += len(lines)
         progress = PROGRESS_BEFORE_UPLOAD * ((end_time - export.start_time) / (export.end_time - export.start_time))
         _renew_lease(context, export, LEASE_DURATION, progress=progress, row_count=row_count)
 
