@@ -4,7 +4,7 @@ from enum import Enum, auto
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, select, union_all
+from sqlalchemy import CompoundSelect, bindparam, select, union_all
 from sqlalchemy.orm import Session
 
 from farpanel.domain.enums import Role
@@ -32,6 +32,12 @@ _PERMISSIONS_BY_ROLE: dict[Role | None, set[Permission]] = {
     Role.OWNER: set(Permission),
 }
 
+# Built once, because almost every request runs one of them.
+_ROLE_STATEMENT = select(Membership.role).filter_by(device_id=bindparam("device_id"), user_id=bindparam("user_id"))
+_DEVICE_AND_ROLE_STATEMENT = select(Device, _ROLE_STATEMENT.scalar_subquery()).where(
+    Device.id == bindparam("device_id")
+)
+
 
 def require_account(user: User) -> None:
     if user.is_guest:
@@ -39,7 +45,7 @@ def require_account(user: User) -> None:
 
 
 def get_role(session: Session, user: User, device_id: UUID) -> Role | None:
-    return session.scalar(select(Membership.role).filter_by(device_id=device_id, user_id=user.id))
+    return session.scalar(_ROLE_STATEMENT, {"device_id": device_id, "user_id": user.id})
 
 
 def select_visible_device_ids(user_id: UUID) -> CompoundSelect[UUID]:
@@ -50,20 +56,21 @@ def select_visible_device_ids(user_id: UUID) -> CompoundSelect[UUID]:
 
 
 def require_permission(session: Session, user: User, device: Device, permission: Permission) -> None:
-    role = get_role(session, user, device.id)
-    if role is None and not device.is_shared:
-        raise NotFoundError("device", device.id)
-    if permission not in _PERMISSIONS_BY_ROLE[role]:
-        raise ServiceError(ErrorCode.FORBIDDEN, f"role {role or 'guest'} lacks permission {permission.name}")
+    _check_role(device, get_role(session, user, device.id), permission)
 
 
 def get_permitted_device(
     session: Session, user: User, device_id: UUID, permission: Permission, *, lock: bool = False
 ) -> Device:
-    device = lock_device(session, device_id) if lock else session.get(Device, device_id)
+    if lock:
+        # The role is read after the wait for the lock, during which it can change.
+        device, role = lock_device(session, device_id), get_role(session, user, device_id)
+    else:
+        row = session.execute(_DEVICE_AND_ROLE_STATEMENT, {"device_id": device_id, "user_id": user.id}).first()
+        device, role = row or (None, None)
     if device is None:
         raise NotFoundError("device", device_id)
-    require_permission(session, user, device, permission)
+    _check_role(device, role, permission)
     return device
 
 
@@ -80,6 +87,13 @@ def get_permitted_resource(
     device = get_permitted_device(session, user, resource.device_id, permission, lock=lock)
     # Another writer may have changed or deleted the resource while this one waited for the lock.
     return device, _load_resource(session, model, resource_id) if lock else resource
+
+
+def _check_role(device: Device, role: Role | None, permission: Permission) -> None:
+    if role is None and not device.is_shared:
+        raise NotFoundError("device", device.id)
+    if permission not in _PERMISSIONS_BY_ROLE[role]:
+        raise ServiceError(ErrorCode.FORBIDDEN, f"role {role or 'guest'} lacks permission {permission.name}")
 
 
 def _load_resource(session: Session, model: type[DeviceResource], resource_id: UUID) -> DeviceResource:

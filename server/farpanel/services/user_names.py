@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from farpanel.models import User
@@ -11,6 +11,8 @@ from farpanel.models import User
 DELETED_USER_NAME = "deleted user"
 GUEST_NAME = "Guest"
 MAX_NAME_LENGTH = 40
+
+_NAMES_STATEMENT = select(User.id, User.display_name).where(User.id.in_(bindparam("user_ids")))
 
 
 def format_guest_label(user_id: UUID) -> str:
@@ -22,6 +24,6 @@ def load_user_names(session: Session, user_ids: Iterable[UUID | None]) -> dict[U
     known_ids = {user_id for user_id in user_ids if user_id is not None}
     names: dict[UUID | None, str] = dict.fromkeys(known_ids, DELETED_USER_NAME)
     if known_ids:
-        rows = session.execute(select(User.id, User.display_name).where(User.id.in_(known_ids)))
+        rows = session.execute(_NAMES_STATEMENT, {"user_ids": list(known_ids)})
         names.update({row.id: row.display_name for row in rows})
     return names

@@ -3,10 +3,11 @@
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import TypeVar
+from functools import cache
+from typing import Any, NamedTuple, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Uuid, any_, literal, select
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, select
 from sqlalchemy.orm import Session
 
 from farpanel.domain.history import HistoryDetails, HistoryEntryType
@@ -27,8 +28,7 @@ class HistoryFilter:
     end_time: datetime | None
 
 
-@dataclass(frozen=True)
-class ResolvedHistoryEntry:
+class ResolvedHistoryEntry(NamedTuple):
     id: int
     created_at: datetime
     type: HistoryEntryType
@@ -87,9 +87,13 @@ def load_rows_by_id(
     known_ids = {row_id for row_id in row_ids if row_id is not None}
     if not known_ids:
         return {}
-    # Unlike IN, an array gives one statement text for any number of ids, which the driver parses and prepares once.
-    statement = select(model).where(model.id == any_(literal(list(known_ids), ARRAY(Uuid))))
-    return {row.id: row for row in session.scalars(statement)}
+    return {row.id: row for row in session.scalars(_select_rows_by_id(model), {"ids": list(known_ids)})}
+
+
+@cache
+def _select_rows_by_id(model: type[ReferencedRow]) -> Select[Any]:
+    # Unlike IN, an array gives one statement text for any number of ids, which the driver parses once.
+    return select(model).where(model.id == any_(bindparam("ids", type_=ARRAY(Uuid))))
 
 
 def _load_entry_user_names(session: Session, device: Device, entries: Sequence[HistoryEntry]) -> dict[UUID | None, str]:

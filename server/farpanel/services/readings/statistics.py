@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from functools import cache
 from typing import NamedTuple
 from uuid import UUID
 
@@ -62,6 +63,8 @@ def _load_source_ranges(
     session: Session, device_ids: set[UUID], time_range: TimeRange, interval: timedelta
 ) -> dict[UUID, tuple[list[TimeRange], list[TimeRange]]]:
     """Return the hourly ranges and the five-minute ranges of each device."""
+    if interval < ROLLUP_INTERVAL:
+        return {device_id: ([], [time_range]) for device_id in device_ids}
     newest_hour = select(func.max(HourlyReading.started_at)).where(HourlyReading.device_id == Device.id)
     statement = select(Device.id, newest_hour.scalar_subquery()).where(Device.id.in_(device_ids))
     rollup_end_times = dict.fromkeys(device_ids, UNIX_EPOCH) | {
@@ -71,6 +74,7 @@ def _load_source_ranges(
     return {device_id: ranges[time] for device_id, time in rollup_end_times.items()}
 
 
+@cache
 def _build_statement(kind: ChannelKind, channel_index: int) -> TextClause:
     prefix = get_column_prefix(kind, channel_index)
     unit = f"{prefix}_unit" if kind is ChannelKind.ADC else "current_unit"
