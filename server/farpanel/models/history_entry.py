@@ -3,10 +3,11 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import BigInteger, Identity, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from farpanel.domain.history import HistoryEntryType
 from farpanel.models.base import ActorId, Base, ChannelForeignKey, DeviceForeignKey
+from farpanel.models.command import Command
 
 
 class HistoryEntry(Base):
@@ -27,3 +28,7 @@ class HistoryEntry(Base):
     command_id: Mapped[UUID | None]
     # A serialized `HistoryDetails`.
     details: Mapped[dict[str, Any]] = mapped_column(default=dict)
+
+    command: Mapped[Command | None] = relationship(
+        primaryjoin="foreign(HistoryEntry.command_id) == Command.id", lazy="joined", viewonly=True
+    )

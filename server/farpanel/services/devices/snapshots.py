@@ -1,12 +1,12 @@
 """Reads devices for clients, with a number of queries that does not depend on the number of devices."""
 
-from collections import defaultdict
 from collections.abc import Collection
 from dataclasses import dataclass, fields
-from itertools import starmap
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from pydantic import TypeAdapter
+from sqlalchemy import Select, Text, func, select
 from sqlalchemy.orm import Session, joinedload
 
 from farpanel.domain.enums import ChannelKind, CommandStatus, CommandType, Role
@@ -15,25 +15,37 @@ from farpanel.services.channel_values import ChannelRow
 from farpanel.services.errors import NotFoundError
 from farpanel.services.id_arrays import ANY_DEVICE_ID
 from farpanel.services.permissions import Permission, get_permitted_device, get_role, select_visible_device_ids
-from farpanel.services.user_names import format_guest_label, load_user_names
+from farpanel.services.user_names import DELETED_USER_NAME, format_guest_label
 
-_DEVICES = select(Device).where(Device.id == ANY_DEVICE_ID)
-_CHANNEL_ROWS = select(*(getattr(Channel, field.name) for field in fields(ChannelRow))).where(
-    Channel.device_id == ANY_DEVICE_ID, Channel.deleted_at.is_(None)
+# Each report to a live client costs one read. Subqueries, with lists as JSON, make that read a single statement.
+_OPERATOR_NAME = select(User.display_name).where(User.id == Device.last_operator_id).scalar_subquery()
+_ALARM_SOURCES_JSON = (
+    select(func.json_agg(func.json_build_array(Alarm.channel_id, Channel.kind)).cast(Text))
+    .outerjoin_from(Alarm, Channel, Channel.id == Alarm.channel_id)
+    .where(Alarm.device_id == Device.id, Alarm.cleared_at.is_(None))
+    .scalar_subquery()
 )
-_ACTIVE_ALARM_SOURCES = (
-    select(Alarm.device_id, Alarm.channel_id, Channel.kind)
-    .outerjoin(Channel, Channel.id == Alarm.channel_id)
-    .where(Alarm.device_id == ANY_DEVICE_ID, Alarm.cleared_at.is_(None))
+_CHANNEL_ROWS = (
+    select(*(getattr(Channel, field.name) for field in fields(ChannelRow)))
+    .where(Channel.device_id == Device.id, Channel.deleted_at.is_(None))
+    .correlate(Device)
+    .subquery()
 )
+_CHANNEL_ROWS_JSON = select(func.json_agg(_CHANNEL_ROWS.table_valued()).cast(Text)).scalar_subquery()
+_SNAPSHOTS = select(Device, _OPERATOR_NAME, _ALARM_SOURCES_JSON).execution_options(populate_existing=True)
+_SNAPSHOTS_BY_ID = _SNAPSHOTS.where(Device.id == ANY_DEVICE_ID)
+_STATES_BY_ID = _SNAPSHOTS_BY_ID.add_columns(_CHANNEL_ROWS_JSON)
 
 
-@dataclass(frozen=True)
-class ActiveAlarmSource:
+class ActiveAlarmSource(NamedTuple):
     """The channel of an active alarm. Both fields are None for a device offline alarm."""
 
     channel_id: UUID | None
     channel_kind: ChannelKind | None
+
+
+_ALARM_SOURCES_ADAPTER = TypeAdapter(list[ActiveAlarmSource])
+_CHANNEL_ROWS_ADAPTER = TypeAdapter(list[ChannelRow])
 
 
 @dataclass(frozen=True)
@@ -54,10 +66,8 @@ class DeviceDetails:
 
 def list_devices(session: Session, user: User) -> list[tuple[DeviceSnapshot, Role | None]]:
     """Return the test device and then the user's devices by name, without their channels."""
-    statement = (
-        select(Device)
-        .where(Device.id.in_(select_visible_device_ids(user.id)))
-        .order_by(Device.is_shared.desc(), Device.name, Device.id)
+    statement = _SNAPSHOTS.where(Device.id.in_(select_visible_device_ids(user.id))).order_by(
+        Device.is_shared.desc(), Device.name, Device.id
     )
     memberships = session.execute(select(Membership.device_id, Membership.role).filter_by(user_id=user.id))
     roles = {membership.device_id: membership.role for membership in memberships}
@@ -66,8 +76,8 @@ def list_devices(session: Session, user: User) -> list[tuple[DeviceSnapshot, Rol
 
 def get_device_details(session: Session, user: User, device_id: UUID) -> DeviceDetails:
     get_permitted_device(session, user, device_id, Permission.VIEW)
-    statement = select(Device).filter_by(id=device_id).options(joinedload(Device.channels).joinedload(Channel.ir_codes))
-    snapshots = _load_snapshots(session, statement)
+    statement = _SNAPSHOTS_BY_ID.options(joinedload(Device.channels).joinedload(Channel.ir_codes))
+    snapshots = _load_snapshots(session, statement, device_ids=[device_id])
     if not snapshots:
         raise NotFoundError("device", device_id)
     pending_config_command_id = session.scalar(
@@ -78,36 +88,32 @@ def get_device_details(session: Session, user: User, device_id: UUID) -> DeviceD
 
 def load_device_snapshots(session: Session, device_ids: Collection[UUID]) -> list[DeviceSnapshot]:
     """The caller checks permissions."""
-    return _load_snapshots(session, _DEVICES, device_ids=list(device_ids))
+    return _load_snapshots(session, _SNAPSHOTS_BY_ID, device_ids=list(device_ids))
 
 
 def load_device_states(session: Session, device_ids: Collection[UUID]) -> list[tuple[DeviceSnapshot, list[ChannelRow]]]:
     """The caller checks permissions."""
-    snapshots = load_device_snapshots(session, device_ids)
-    channels = defaultdict(list)
-    for channel in starmap(ChannelRow, session.execute(_CHANNEL_ROWS, {"device_ids": list(device_ids)}).all()):
-        channels[channel.device_id].append(channel)
-    return [(snapshot, channels[snapshot.device.id]) for snapshot in snapshots]
-
-
-def _load_snapshots(session: Session, statement: Select[Device], **parameters: object) -> list[DeviceSnapshot]:
-    # The revision is read first, so the rest of a snapshot is never older than its revision.
-    devices = session.scalars(statement, parameters, execution_options={"populate_existing": True}).unique().all()
-    alarm_sources = _load_active_alarm_sources(session, [device.id for device in devices])
-    user_names = load_user_names(session, (device.last_operator_id for device in devices if not device.is_shared))
+    rows = session.execute(_STATES_BY_ID, {"device_ids": list(device_ids)})
     return [
-        DeviceSnapshot(device, _get_operator_name(device, user_names), alarm_sources[device.id]) for device in devices
+        (_build_snapshot(*columns), _CHANNEL_ROWS_ADAPTER.validate_json(channels_json))
+        for *columns, channels_json in rows
     ]
 
 
-def _load_active_alarm_sources(session: Session, device_ids: list[UUID]) -> dict[UUID, list[ActiveAlarmSource]]:
-    sources: dict[UUID, list[ActiveAlarmSource]] = defaultdict(list)
-    for device_id, channel_id, channel_kind in session.execute(_ACTIVE_ALARM_SOURCES, {"device_ids": device_ids}):
-        sources[device_id].append(ActiveAlarmSource(channel_id, channel_kind))
-    return sources
+def _load_snapshots(
+    session: Session, statement: Select[Device, str, str], **parameters: object
+) -> list[DeviceSnapshot]:
+    return [_build_snapshot(*row) for row in session.execute(statement, parameters).unique()]
 
 
-def _get_operator_name(device: Device, user_names: dict[UUID | None, str]) -> str | None:
-    if device.is_shared and device.last_operator_id is not None:
+def _build_snapshot(device: Device, operator_name: str | None, alarm_sources_json: str | None) -> DeviceSnapshot:
+    alarm_sources = _ALARM_SOURCES_ADAPTER.validate_json(alarm_sources_json) if alarm_sources_json else []
+    return DeviceSnapshot(device, _format_operator_name(device, operator_name), alarm_sources)
+
+
+def _format_operator_name(device: Device, display_name: str | None) -> str | None:
+    if device.last_operator_id is None:
+        return None
+    if device.is_shared:
         return format_guest_label(device.last_operator_id)
-    return user_names.get(device.last_operator_id)
+    return display_name or DELETED_USER_NAME

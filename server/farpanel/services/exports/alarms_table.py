@@ -17,7 +17,7 @@ from farpanel.services.exports.csv_format import (
     round_measurement,
 )
 from farpanel.services.exports.record_batches import iterate_record_batches
-from farpanel.services.history.listing import load_rows_by_id
+from farpanel.services.history.listing import load_channels_by_id
 from farpanel.services.user_names import load_user_names
 
 HEADER = (
@@ -45,7 +45,7 @@ def _iterate_batches(source: TableSource) -> Iterator[LineBatch]:
     # An alarm that started before the range belongs to the range's record for as long as it stayed active.
     reaches_range = or_(Alarm.cleared_at.is_(None), Alarm.cleared_at >= source.time_range.start_time)
     for alarms in iterate_record_batches(source, Alarm, Alarm.started_at, reaches_range):
-        channels = load_rows_by_id(source.session, Channel, (alarm.channel_id for alarm in alarms))
+        channels = load_channels_by_id(source.session, (alarm.channel_id for alarm in alarms))
         user_ids = (user_id for alarm in alarms for user_id in (alarm.ack_by, alarm.cleared_by))
         user_names = load_user_names(source.session, user_ids)
         rows = [_format_alarm(alarm, channels.get(alarm.channel_id), user_names, source.time_zone) for alarm in alarms]

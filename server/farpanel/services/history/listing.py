@@ -3,11 +3,10 @@
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from functools import cache
-from typing import Any, NamedTuple, TypeVar
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import Session
 
 from farpanel.domain.history import HistoryDetails, HistoryEntryType
@@ -18,7 +17,7 @@ from farpanel.services.permissions import Permission, get_permitted_device
 from farpanel.services.time_ranges import validate_time_range
 from farpanel.services.user_names import GUEST_NAME, load_user_names
 
-ReferencedRow = TypeVar("ReferencedRow", Channel, Command)
+_CHANNELS_STATEMENT = select(Channel).where(Channel.id.in_(bindparam("channel_ids")))
 
 
 @dataclass(frozen=True)
@@ -60,10 +59,9 @@ def list_history_entries(
 def resolve_history_entries(
     session: Session, device: Device, entries: Sequence[HistoryEntry]
 ) -> list[ResolvedHistoryEntry]:
-    """Join the entries of `device` to their users, channels and commands, with at most three queries."""
+    """Join the entries of `device` to their users and channels, with at most two queries."""
     user_names = _load_entry_user_names(session, device, entries)
-    channels = load_rows_by_id(session, Channel, (entry.channel_id for entry in entries))
-    commands = load_rows_by_id(session, Command, (entry.command_id for entry in entries))
+    channels = load_channels_by_id(session, (entry.channel_id for entry in entries))
     return [
         ResolvedHistoryEntry(
             id=entry.id,
@@ -74,26 +72,16 @@ def resolve_history_entries(
             user_name=user_names.get(entry.user_id),
             target_user_name=user_names.get(entry.target_user_id),
             channel=channels.get(entry.channel_id),
-            command=commands.get(entry.command_id),
+            command=entry.command,
             details=HistoryDetails.model_validate(entry.details),
         )
         for entry in entries
     ]
 
 
-def load_rows_by_id(
-    session: Session, model: type[ReferencedRow], row_ids: Iterable[UUID | None]
-) -> dict[UUID | None, ReferencedRow]:
-    known_ids = {row_id for row_id in row_ids if row_id is not None}
-    if not known_ids:
-        return {}
-    return {row.id: row for row in session.scalars(_select_rows_by_id(model), {"ids": list(known_ids)})}
-
-
-@cache
-def _select_rows_by_id(model: type[ReferencedRow]) -> Select[Any]:
-    # Unlike IN, an array gives one statement text for any number of ids, which the driver parses once.
-    return select(model).where(model.id == any_(bindparam("ids", type_=ARRAY(Uuid))))
+def load_channels_by_id(session: Session, channel_ids: Iterable[UUID | None]) -> dict[UUID | None, Channel]:
+    channels = session.scalars(_CHANNELS_STATEMENT, {"channel_ids": list(set(channel_ids) - {None})})
+    return {channel.id: channel for channel in channels}
 
 
 def _load_entry_user_names(session: Session, device: Device, entries: Sequence[HistoryEntry]) -> dict[UUID | None, str]:
