@@ -40,9 +40,9 @@ function buildDeviceItem(device: DeviceSummary): DeviceListItem {
   return { type: device.isShared ? "testDevice" : "device", key: device.id, device };
 }
 
-function getUrgency({ activeAlarmCount, online, lastSeen }: DeviceSummary): number {
+function getUrgency({ activeAlarmCount, online, lastSeen, temperature, humidity }: DeviceSummary): number {
   if (activeAlarmCount > 0) return 3;
-  if (online) return 0;
+  if (online) return temperature === null || humidity === null ? 1 : 0;
   return lastSeen === null ? 1 : 2;
 }
 

@@ -16,6 +16,10 @@ it("orders devices by urgency under their group headers", () => {
   expect(listKeys(devices)).toEqual(["Needs attention", "inAlarm", "offline", "neverConnected", "Normal", "normal"]);
 });
 
+it("does not list a device with an unreadable temperature as normal", () => {
+  expect(listKeys([{ id: "faulty", temperature: null }])).toEqual(["Needs attention", "faulty"]);
+});
+
 it("orders the numbers in names by value", () => {
   const devices = ["Store 10", "store 9", "Store 1"].map((name) => ({ id: name, name }));
   expect(listKeys(devices)).toEqual(["Normal", "Store 1", "store 9", "Store 10"]);
