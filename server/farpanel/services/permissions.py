@@ -1,4 +1,4 @@
-"""Decides who may do what. A non-member gets 404, and a member without the permission gets 403."""
+"""Role-based authorization for devices. A non-member gets 404, and a member without the permission gets 403."""
 
 from enum import Enum, auto
 from typing import TypeVar
@@ -56,7 +56,7 @@ def select_visible_device_ids(user_id: UUID) -> CompoundSelect[UUID]:
 
 
 def require_permission(session: Session, user: User, device: Device, permission: Permission) -> None:
-    _check_role(device, get_role(session, user, device.id), permission)
+    check_role(device, get_role(session, user, device.id), permission)
 
 
 def get_permitted_device(
@@ -70,7 +70,7 @@ def get_permitted_device(
         device, role = row or (None, None)
     if device is None:
         raise NotFoundError("device", device_id)
-    _check_role(device, role, permission)
+    check_role(device, role, permission)
     return device
 
 
@@ -89,7 +89,7 @@ def get_permitted_resource(
     return device, _load_resource(session, model, resource_id) if lock else resource
 
 
-def _check_role(device: Device, role: Role | None, permission: Permission) -> None:
+def check_role(device: Device, role: Role | None, permission: Permission) -> None:
     if role is None and not device.is_shared:
         raise NotFoundError("device", device.id)
     if permission not in _PERMISSIONS_BY_ROLE[role]:

@@ -14,7 +14,7 @@ from farpanel.models import Alarm, Channel, Command, Device, Membership, User
 from farpanel.services.channel_values import ChannelRow
 from farpanel.services.errors import NotFoundError
 from farpanel.services.id_arrays import ANY_DEVICE_ID
-from farpanel.services.permissions import Permission, get_permitted_device, get_role, select_visible_device_ids
+from farpanel.services.permissions import Permission, check_role, get_role, select_visible_device_ids
 from farpanel.services.user_names import DELETED_USER_NAME, format_guest_label
 
 # Each report to a live client costs one read. Subqueries, with lists as JSON, make that read a single statement.
@@ -75,15 +75,16 @@ def list_devices(session: Session, user: User) -> list[tuple[DeviceSnapshot, Rol
 
 
 def get_device_details(session: Session, user: User, device_id: UUID) -> DeviceDetails:
-    get_permitted_device(session, user, device_id, Permission.VIEW)
     statement = _SNAPSHOTS_BY_ID.options(joinedload(Device.channels).joinedload(Channel.ir_codes))
     snapshots = _load_snapshots(session, statement, device_ids=[device_id])
     if not snapshots:
         raise NotFoundError("device", device_id)
+    role = get_role(session, user, device_id)
+    check_role(snapshots[0].device, role, Permission.VIEW)
     pending_config_command_id = session.scalar(
         select(Command.id).filter_by(device_id=device_id, type=CommandType.CONFIG, status=CommandStatus.PENDING)
     )
-    return DeviceDetails(snapshots[0], get_role(session, user, device_id), pending_config_command_id)
+    return DeviceDetails(snapshots[0], role, pending_config_command_id)
 
 
 def load_device_snapshots(session: Session, device_ids: Collection[UUID]) -> list[DeviceSnapshot]:
