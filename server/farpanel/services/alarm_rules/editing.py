@@ -106,7 +106,7 @@ def _reset_rule_state(
     context: ServiceContext, rule: AlarmRule, old_channel_id: UUID, changed_fields: set[str], user: User
 ) -> None:
     if not rule.enabled:
-        # A rule that is enabled again must watch at once, not after the rest of an earlier shelving.
+        # A re-enabled rule is evaluated immediately, not at an earlier `shelved_until`.
         rule.shelved_until = None
         end_rule_alarms(context, rule, old_channel_id, AlarmClearReason.RULE_DISABLED, user)
     elif changed_fields & _ALARM_DEFINING_FIELDS:

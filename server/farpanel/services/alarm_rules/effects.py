@@ -36,7 +36,7 @@ def end_rule_alarms(
 
 def remove_rule(context: ServiceContext, rule: AlarmRule, user: User) -> None:
     record_rule_entry(context, rule, HistoryEntryType.RULE_DELETED, user)
-    # The alarm must end while the rule's row exists, and the rule must not count as watching its channel by then.
+    # `end_rule_alarms` needs the rule's row, and clears a sensor fault only if the channel has no enabled rule.
     rule.enabled = False
     end_rule_alarms(context, rule, rule.channel_id, AlarmClearReason.RULE_DELETED, user)
     context.session.delete(rule)

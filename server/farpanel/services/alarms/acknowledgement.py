@@ -10,7 +10,7 @@ from farpanel.services.permissions import Permission, get_permitted_resource
 
 
 def acknowledge_alarm(context: ServiceContext, user: User, alarm_id: UUID) -> AlarmDetails:
-    """The first acknowledgement stands. A later one changes nothing and returns the first."""
+    """Idempotent: a later call leaves `ack_at` and `ack_by` unchanged."""
     alarm = _lock_alarm(context, user, alarm_id)
     if alarm.ack_at is None:
         alarm.ack_at = context.get_now()

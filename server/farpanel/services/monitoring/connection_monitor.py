@@ -19,7 +19,7 @@ class ConnectionMonitor:
         self._device = device
 
     def apply_contact(self, measured_at: datetime) -> None:
-        """A report from a backlog says nothing about the present, so it leaves an offline device offline."""
+        """An offline device stays offline if `measured_at` precedes its outage or is `CONTACT_TIMEOUT` old."""
         device = self._device
         device.last_seen = measured_at
         precedes_outage = device.outage_started_at is not None and measured_at < device.outage_started_at
