@@ -10,7 +10,6 @@ from farpanel.domain.channels import FixedChannel
 from farpanel.domain.enums import ChannelKind
 from farpanel.domain.readings import RECORDED_CHANNELS, align_to_readings, split_time_range
 from farpanel.models import Device
-from farpanel.models.reading import get_column_prefix
 from farpanel.services.exports.csv_format import (
     LINE_TERMINATOR,
     CsvRow,
@@ -20,6 +19,7 @@ from farpanel.services.exports.csv_format import (
     format_line,
     format_local_time,
 )
+from farpanel.services.readings.sql import format_for_each_channel
 
 # 2,016 rows.
 BATCH_DURATION = timedelta(days=7)
@@ -31,8 +31,7 @@ _STATISTICS_TEMPLATE = "{prefix}_minimum, {prefix}_sum / nullif({prefix}_count, 
 
 def _format_cells_sql(channels: Sequence[FixedChannel]) -> str:
     """Return SQL for the comma-separated statistics of `channels`, in which NULL is an empty cell."""
-    prefixes = [get_column_prefix(channel.kind, channel.channel_index) for channel in channels]
-    statistics = ", ".join(_STATISTICS_TEMPLATE.format(prefix=prefix) for prefix in prefixes)
+    statistics = format_for_each_channel(_STATISTICS_TEMPLATE, channels)
     return f"array_to_string(ARRAY[{statistics}], ',', '')"
 
 

@@ -15,7 +15,7 @@ from farpanel.domain.scaling import MAX_RAW_VALUE
 from farpanel.models.reading import get_column_prefix
 from farpanel.services.readings.sql import ALL_COLUMNS_SQL, format_for_each_channel
 
-AcceptedReport = tuple[UUID | str, datetime, ReportValues]
+AcceptedReport = tuple[UUID, datetime, ReportValues]
 """The device id, the time of measurement and the raw values."""
 
 

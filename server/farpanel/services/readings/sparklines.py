@@ -8,8 +8,10 @@ from uuid import UUID
 from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
-from farpanel.domain.enums import AlarmCondition, ChannelKind
+from farpanel.domain.alarms import RuleTerms, get_steady_rule_range
+from farpanel.domain.enums import ChannelKind
 from farpanel.domain.readings import RECORDED_KINDS, TimeRange, floor_time
+from farpanel.domain.value_ranges import ValueRange, intersect_ranges
 from farpanel.models import AlarmRule, Channel, User
 from farpanel.services.channels.favorites import select_favorite_channels
 from farpanel.services.context import ServiceContext
@@ -18,14 +20,6 @@ from farpanel.services.readings.statistics import IntervalStatistics, load_inter
 
 BAR_COUNT = 24
 BAR_INTERVAL = timedelta(hours=1)
-
-
-@dataclass
-class NormalRange:
-    """The values that breach none of a channel's enabled rules."""
-
-    minimum: float = float("-inf")
-    maximum: float = float("inf")
 
 
 @dataclass(slots=True)
@@ -73,29 +67,27 @@ def _load_sparklines(context: ServiceContext, statement: Select[Channel]) -> lis
     ]
 
 
-def _load_normal_ranges(session: Session, channel_ids: list[UUID]) -> dict[UUID, NormalRange]:
+def _load_normal_ranges(session: Session, channel_ids: list[UUID]) -> dict[UUID, ValueRange]:
+    """Return, for each channel, the values that breach none of its enabled rules."""
     statement = select(AlarmRule.channel_id, AlarmRule.condition, AlarmRule.threshold).where(
         AlarmRule.channel_id.in_(channel_ids), AlarmRule.enabled
     )
-    normal_ranges: dict[UUID, NormalRange] = defaultdict(NormalRange)
+    normal_ranges: dict[UUID, ValueRange] = defaultdict(ValueRange)
     for rule in session.execute(statement):
-        normal_range = normal_ranges[rule.channel_id]
-        if rule.condition is AlarmCondition.ABOVE:
-            normal_range.maximum = min(normal_range.maximum, rule.threshold)
-        else:
-            normal_range.minimum = max(normal_range.minimum, rule.threshold)
+        rule_range = get_steady_rule_range(RuleTerms(rule.condition, rule.threshold), breach=None)
+        normal_ranges[rule.channel_id] = intersect_ranges([normal_ranges[rule.channel_id], rule_range])
     return normal_ranges
 
 
 def _build_sparkline(
-    channel: Channel, start_time: datetime, items: list[IntervalStatistics], normal_range: NormalRange
+    channel: Channel, start_time: datetime, items: list[IntervalStatistics], normal_range: ValueRange
 ) -> Sparkline:
     bars: list[SparklineBar | None] = [None] * BAR_COUNT
     current_unit = channel.unit
     for item in items:
         # Values in an earlier unit are not comparable with the other bars or with the thresholds.
         if item.unit == current_unit:
-            exceeds_threshold = item.minimum < normal_range.minimum or item.maximum > normal_range.maximum
+            exceeds_threshold = item.minimum < normal_range.lower or item.maximum > normal_range.upper
             bar_index = (item.started_at - start_time) // BAR_INTERVAL
             bars[bar_index] = SparklineBar(item.minimum, item.maximum, exceeds_threshold)
     return Sparkline(channel.device_id, channel.id, bars)

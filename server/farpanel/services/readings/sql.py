@@ -1,16 +1,19 @@
 """SQL that the statements on the reading tables share."""
 
+from collections.abc import Sequence
+
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
+from farpanel.domain.channels import FixedChannel
 from farpanel.domain.readings import RECORDED_CHANNELS
 from farpanel.models.reading import get_column_prefix
 
 
-def format_for_each_channel(template: str) -> str:
+def format_for_each_channel(template: str, channels: Sequence[FixedChannel] = RECORDED_CHANNELS) -> str:
     """Repeat `template` as a comma-separated list, with `{prefix}` replaced by each channel's column prefix."""
     return ", ".join(
-        template.format(prefix=get_column_prefix(channel.kind, channel.channel_index)) for channel in RECORDED_CHANNELS
+        template.format(prefix=get_column_prefix(channel.kind, channel.channel_index)) for channel in channels
     )
 
 
