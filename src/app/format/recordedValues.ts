@@ -7,7 +7,12 @@ export function getRecordedDecimalCount(channel: ChannelSummary, value: number, 
   return getDecimalCount(unit === channel.unit ? channel : { kind: channel.kind, scaleMax: value || undefined });
 }
 
+/** The number alone: "8.4". */
+export function formatRecordedNumber(channel: ChannelSummary, value: number, unit: string): string {
+  return formatFixedNumber(value, getRecordedDecimalCount(channel, value, unit));
+}
+
 /** A past value in the unit that the channel had at its time: "8.4 °C". */
 export function formatRecordedValue(channel: ChannelSummary, value: number, unit: string): string {
-  return appendUnit(formatFixedNumber(value, getRecordedDecimalCount(channel, value, unit)), unit);
+  return appendUnit(formatRecordedNumber(channel, value, unit), unit);
 }

@@ -1,5 +1,5 @@
 import { formatLastUpdated } from "../../app/format/deviceStatus";
-import { useConnection } from "../../app/live/useConnection";
+import { useIsOffline } from "../../app/live/useIsOffline";
 import { useCurrentTime } from "../../app/time/useCurrentTime";
 import { Banner } from "../components/Banner";
 
@@ -11,9 +11,9 @@ interface OfflineBannerProps {
 
 /** Renders only while the phone is offline and the screen shows cached data. */
 export function OfflineBanner({ lastUpdatedAt, consequence = "This may be out of date." }: OfflineBannerProps) {
-  const { status } = useConnection();
+  const isOffline = useIsOffline();
   const now = useCurrentTime();
-  if (status !== "offline" || lastUpdatedAt === 0) return null;
+  if (!isOffline || lastUpdatedAt === 0) return null;
   return (
     <Banner
       tone="warning"

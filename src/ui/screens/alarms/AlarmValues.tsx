@@ -3,8 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { getPeakLabel } from "../../../app/alarms/alarmTexts";
 import { useDevice } from "../../../app/devices/deviceQueries";
 import { getValueCaption } from "../../../app/format/channelValues";
-import { formatFixedNumber } from "../../../app/format/numbers";
-import { getRecordedDecimalCount } from "../../../app/format/recordedValues";
+import { formatRecordedNumber } from "../../../app/format/recordedValues";
 import { useDeviceConnection } from "../../../app/live/useConnection";
 import type { Alarm } from "../../../protocol/api/types";
 import { LabeledValue } from "../../components/LabeledValue";
@@ -31,7 +30,7 @@ export function AlarmValues({ alarm }: { readonly alarm: Alarm }) {
 
 function formatPeakParts({ channel, peakValue, unit }: Alarm): { value: string; unit?: string } {
   if (!channel || peakValue === null) return MISSING_VALUE;
-  return { value: formatFixedNumber(peakValue, getRecordedDecimalCount(channel, peakValue, unit)), unit };
+  return { value: formatRecordedNumber(channel, peakValue, unit), unit };
 }
 
 const styles = StyleSheet.create({
