@@ -77,13 +77,20 @@ def test_wrong_passwords_count_toward_the_sign_in_limit(owner):
     assert post_sign_in(owner, owner.user.email).status_code == 429
 
 
-def test_change_revokes_the_other_bearer_tokens(owner, database_url):
+def test_change_revokes_the_other_bearer_tokens(owner):
     second_phone = sign_in_with_password(owner)
+
+    put_password(owner, password=PASSWORD)
+
+    assert (owner.get("/me").status_code, second_phone.get("/me").status_code) == (200, 401)
+
+
+def test_change_publishes_an_access_event(owner, database_url):
+    sign_in_with_password(owner)
 
     with capture_published_events(database_url) as events:
         put_password(owner, password=PASSWORD)
 
-    assert (owner.get("/me").status_code, second_phone.get("/me").status_code) == (200, 401)
     assert events["access"] == {owner.user.id}
 
 

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.raised_alarms import raise_alarm, report_temperature
+from tests.support.responses import get_field_errors
 
 
 def list_alarm_ids(client, **query):
@@ -78,4 +79,4 @@ def test_alarms_of_the_test_device_are_listed_only_by_its_id(guest, owner, share
 def test_invalid_query_parameter_is_named(owner, field_name):
     response = owner.get("/alarms", **{field_name: "invalid"})
 
-    assert (response.status_code, list(response.json["fieldErrors"])) == (422, [field_name])
+    assert list(get_field_errors(response)) == [field_name]

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.responses import get_error
+
 
 @pytest.fixture
 def note_path(owner, alarm):
@@ -31,7 +33,7 @@ def test_history_records_a_repeated_note_once(owner, device, note_path):
 def test_unacknowledged_alarm_takes_no_note(owner, alarm):
     response = owner.put(f"/alarms/{alarm['id']}/note", {"note": "Closed the door"})
 
-    assert (response.status_code, response.json["code"]) == (409, "alarmNotAcknowledged")
+    assert get_error(response) == (409, "alarmNotAcknowledged")
 
 
 @pytest.mark.parametrize(

@@ -102,11 +102,16 @@ def test_unverified_account_loses_its_password(anonymous, unverified_user, gatew
     assert post_sign_in(anonymous, unverified_user.user.email).status_code == 401
 
 
-def test_unverified_account_loses_its_tokens(unverified_user, gateways, database_url):
+def test_unverified_account_loses_its_tokens(unverified_user, gateways):
+    sign_in_with_code(unverified_user, gateways)
+
+    assert unverified_user.get("/me").status_code == 401
+
+
+def test_sign_in_to_an_unverified_account_publishes_an_access_event(unverified_user, gateways, database_url):
     with capture_published_events(database_url) as events:
         sign_in_with_code(unverified_user, gateways)
 
-    assert unverified_user.get("/me").status_code == 401
     assert events["access"] == {unverified_user.user.id}
 
 

@@ -3,6 +3,7 @@ from datetime import datetime, timedelta
 import pytest
 
 from tests.support.commands import list_sent_commands, post_relay_command
+from tests.support.responses import get_error
 
 
 def test_request_that_arrives_at_its_deadline_is_refused(owner, online_device, gateways, clock):
@@ -11,7 +12,7 @@ def test_request_that_arrives_at_its_deadline_is_refused(owner, online_device, g
 
     response = post_relay_command(owner, online_device, issuedAt=issued_at)
 
-    assert (response.status_code, response.json["code"]) == (409, "commandExpired")
+    assert get_error(response) == (409, "commandExpired")
     assert list_sent_commands(gateways) == []
 
 

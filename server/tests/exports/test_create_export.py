@@ -1,6 +1,8 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
+
+from tests.support.concurrency import run_concurrently
 
 
 def test_new_export_is_pending_without_a_link(post_export):
@@ -44,8 +46,7 @@ def test_invalid_field_is_refused(post_export, field_name, value, expected_code)
 def test_account_has_at_most_5_unfinished_exports(factory, owner, post_export):
     devices = [factory.create_device(owner) for _ in range(8)]
 
-    with ThreadPoolExecutor(8) as executor:
-        responses = list(executor.map(lambda device: post_export(device_id=device.id), devices))
+    responses = run_concurrently(*(partial(post_export, device_id=device.id) for device in devices))
 
     assert [response.json.get("code") for response in responses].count("exportLimitReached") == 3
 

@@ -6,6 +6,7 @@ import pytest
 from tests.support.clock import START_TIME
 from tests.support.factory import get_channel_id
 from tests.support.records import build_command_rows, build_entry, offset_time, update_channel
+from tests.support.responses import get_field_errors
 
 
 def get_history(client, device, **query):
@@ -123,7 +124,7 @@ def test_date_filter_covers_a_day_on_which_clocks_change(factory, owner, device,
 def test_invalid_query_names_its_field(owner, device, query, field_name):
     response = get_history(owner, device, **query)
 
-    assert (response.status_code, list(response.json["fieldErrors"])) == (422, [field_name])
+    assert list(get_field_errors(response)) == [field_name]
 
 
 def test_non_member_gets_404(non_member, device):

@@ -1,8 +1,8 @@
 import pytest
 
-pytestmark = pytest.mark.usefixtures("alarm")
+from tests.support.accounts import register_push_token
 
-OPERATOR_PHONE = {"token": "operator-phone", "platform": "android"}
+pytestmark = pytest.mark.usefixtures("alarm")
 
 
 def test_removed_member_gets_no_waiting_notification(owner, operator, device, factory, scheduler, gateways):
@@ -16,7 +16,7 @@ def test_removed_member_gets_no_waiting_notification(owner, operator, device, fa
 
 
 def test_phone_that_another_account_took_over_gets_no_waiting_push(non_member, scheduler, gateways):
-    non_member.post("/me/push-tokens", OPERATOR_PHONE)
+    register_push_token(non_member, "operator-phone")
 
     scheduler.run_due_work()
 
@@ -24,7 +24,7 @@ def test_phone_that_another_account_took_over_gets_no_waiting_push(non_member, s
 
 
 def test_phone_that_signed_out_gets_no_waiting_push(operator, scheduler, gateways):
-    operator.post("/me/push-tokens", OPERATOR_PHONE)
+    register_push_token(operator, "operator-phone")
     operator.post("/auth/sign-out")
 
     scheduler.run_due_work()

@@ -4,6 +4,7 @@ from farpanel.domain.enums import PushPlatform
 from farpanel.models import PushToken
 from farpanel.services.notifications.delivery import lease_due_emails
 from farpanel.services.notifications.outbox import enqueue_email, enqueue_notice, enqueue_pushes
+from tests.support.accounts import register_push_token
 
 DELETED_TOKEN = PushToken(token="old-phone", platform=PushPlatform.IOS)
 
@@ -47,7 +48,7 @@ def test_last_push_is_dropped_once_the_phone_has_signed_in_again(context, owner,
     enqueue_pushes(context, [DELETED_TOKEN], "Alarms have stopped", "Body", "notice")
     context.session.commit()
     clock.advance(seconds=1)
-    owner.post("/me/push-tokens", {"token": "old-phone", "platform": "ios"})
+    register_push_token(owner, "old-phone", "ios")
 
     scheduler.run_due_work()
 

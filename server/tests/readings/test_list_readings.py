@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.factory import get_channel_id
 from tests.support.records import offset_time, save_report, save_reports, update_channel
+from tests.support.responses import get_field_errors
 
 
 def test_interval_without_reports_has_no_item(factory, device, get_readings):
@@ -83,7 +84,7 @@ def test_summary_covers_only_the_newest_unit(factory, device, get_readings):
 def test_invalid_request_names_its_field(get_readings, arguments, field_name):
     response = get_readings(**arguments)
 
-    assert (response.status_code, list(response.json["fieldErrors"])) == (422, [field_name])
+    assert list(get_field_errors(response)) == [field_name]
 
 
 def test_non_member_gets_404(get_readings, non_member):

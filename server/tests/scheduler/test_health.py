@@ -3,12 +3,13 @@ import pytest
 from farpanel.gateways.mail import MailError
 from farpanel.services.health import record_scheduler_heartbeat
 from tests.support.raised_alarms import raise_alarm
+from tests.support.responses import get_error
 
 
 def test_health_fails_before_a_scheduler_has_run(anonymous):
     response = anonymous.get("/health")
 
-    assert (response.status_code, response.json["code"]) == (503, "serviceUnavailable")
+    assert get_error(response) == (503, "serviceUnavailable")
 
 
 def test_health_succeeds_while_a_scheduler_runs(anonymous, scheduler):

@@ -3,6 +3,7 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import { buildAlarmRule } from "../../../support/factories";
 import { advanceTime, pressControl, typeIntoField } from "../../../support/fakeTimerActions";
 import { renderScreen, type ScreenOptions } from "../../../support/renderScreen";
+import { delayResponse } from "../../../support/stubApiRoutes";
 import { SAVE_RULE_ROUTE } from "../../../support/stubDeviceApi";
 
 const SAVED_RULE = { ruleId: "rule-1" };
@@ -99,7 +100,7 @@ it("deletes nothing before the confirmation", async () => {
 
 it("closes after a deletion, despite unsaved changes", async () => {
   // act() defers rendering, so an immediate response would arrive before the pending state is rendered.
-  const deleteRule = () => new Promise((resolve) => setTimeout(resolve, 300, {}));
+  const deleteRule = () => delayResponse(300, {});
   const { navigation } = await openEditor(SAVED_RULE, { routes: { "DELETE /alarm-rules/rule-1": deleteRule } });
   typeIntoField("Threshold", "9");
   await pressControl("button", /Delete rule/);

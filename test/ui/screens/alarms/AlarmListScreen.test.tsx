@@ -3,7 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { ACKNOWLEDGED, buildAlarm, CLEARED, DOOR } from "../../../support/factories";
 import { advanceTime, pressControl } from "../../../support/fakeTimerActions";
 import { renderScreen } from "../../../support/renderScreen";
-import { buildErrorResponse } from "../../../support/stubApiRoutes";
+import { buildErrorResponse, delayResponse } from "../../../support/stubApiRoutes";
 
 async function scrollToRow(rowIndex: number) {
   fireEvent.scroll(screen.getByLabelText("Alarm list"), { nativeEvent: { contentOffset: { x: 0, y: rowIndex * 60 } } });
@@ -102,8 +102,7 @@ it("shows active alarms even if the past ones fail to load", async () => {
 });
 
 it("loads alarms while live events arrive faster than responses", async () => {
-  const listAlarms = ({ url }: Request) =>
-    new Promise((resolve) => setTimeout(resolve, 600, { items: url.includes("active") ? [buildAlarm()] : [] }));
+  const listAlarms = ({ url }: Request) => delayResponse(600, { items: url.includes("active") ? [buildAlarm()] : [] });
   const { liveChannel } = await renderScreen("Alarms", { routes: { "GET /alarms": listAlarms } });
 
   for (let eventCount = 0; eventCount < 10; eventCount += 1) {

@@ -3,12 +3,12 @@ import { screen } from "@testing-library/react-native";
 import { buildChannel, buildDevice } from "../../../support/factories";
 import { advanceTime, pressControl } from "../../../support/fakeTimerActions";
 import { renderScreen } from "../../../support/renderScreen";
-import { buildErrorResponse } from "../../../support/stubApiRoutes";
+import { buildErrorResponse, withholdResponse } from "../../../support/stubApiRoutes";
 
 const TEMPERATURE = buildChannel({ id: "temp", kind: "temp", name: "Room temp", unit: "°C", state: { value: -18 } });
 
 it("shows a skeleton until the device has loaded", async () => {
-  await renderScreen("Dashboard", { routes: { "GET /devices/device-1": () => new Promise(() => undefined) } });
+  await renderScreen("Dashboard", { routes: { "GET /devices/device-1": withholdResponse } });
   expect(screen.getByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
 });
 

@@ -6,7 +6,7 @@ import type { HistoryEntry } from "../../../../src/protocol/api/types";
 import { buildChannel, buildCommand, buildHistoryEntry } from "../../../support/factories";
 import { advanceTime, pressControl } from "../../../support/fakeTimerActions";
 import { renderScreen } from "../../../support/renderScreen";
-import { buildErrorResponse, getSearchParams } from "../../../support/stubApiRoutes";
+import { buildErrorResponse, getSearchParams, withholdResponse } from "../../../support/stubApiRoutes";
 
 const PAGE_SIZE = 50;
 
@@ -117,7 +117,7 @@ describe("paging", () => {
 
   it("repeats a page request that a reconnect canceled", async () => {
     const { liveChannel, listEntries } = await openHistory(listIdsDescending(80).map(buildEntry));
-    listEntries.mockReturnValueOnce(new Promise(() => undefined));
+    listEntries.mockImplementationOnce(withholdResponse);
     await scrollTo(2100);
 
     await liveChannel.disconnect();
